@@ -1,0 +1,9 @@
+/** A violated business rule. The UI translates `code`; `details` holds the values involved. */
+export class DomainError extends Error {
+  constructor(code, details = {}) {
+    super(`${code}: ${JSON.stringify(details)}`);
+    this.name = 'DomainError';
+    this.code = code;
+    this.details = details;
+  }
+}

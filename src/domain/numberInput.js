@@ -1,0 +1,32 @@
+import { MINUTES_PER_HOUR, splitMinutes } from './time';
+
+// After NFKC normalization: an optional yen or plus sign, digits that may be grouped by
+// thousands, at most two decimals (1.200 is ambiguous) and an optional unit.
+const NUMBER_PATTERN =
+  /^[¥\\+]?\s*(\d{1,3}(?:[,、 ]\d{3})+|\d+)(\.\d{1,2})?\s*(?:円|%|分|時間|日|yen|min|h)?$/i;
+
+/**
+ * Parses a non-negative number as people type it: `1,200`, `¥1200`, `１２００円`.
+ * Returns `emptyValue` for blank text and NaN, which every schema rejects, for anything else.
+ */
+export function parseNumberInput(text, emptyValue = NaN) {
+  const normalizedText = text.normalize('NFKC').trim();
+  if (normalizedText === '') return emptyValue;
+  const match = NUMBER_PATTERN.exec(normalizedText);
+  if (!match) return NaN;
+  const [, integerPart, fractionPart = ''] = match;
+  return Number(integerPart.replace(/\D/g, '') + fractionPart);
+}
+
+/** Returns the `{ hours, minutes }` texts of a nullable minute count. */
+export function toDurationInput(minuteCount) {
+  if (minuteCount === null) return { hours: '', minutes: '' };
+  const { hours, minutes } = splitMinutes(minuteCount);
+  return { hours: String(hours), minutes: String(minutes) };
+}
+
+/** Returns the minute count of `{ hours, minutes }` texts, or `emptyValue` when both are blank. */
+export function parseDurationInput({ hours, minutes }, emptyValue = NaN) {
+  if (`${hours}${minutes}`.trim() === '') return emptyValue;
+  return parseNumberInput(hours, 0) * MINUTES_PER_HOUR + parseNumberInput(minutes, 0);
+}

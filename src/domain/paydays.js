@@ -1,0 +1,38 @@
+// A statement is one pay period of one workplace: `{ key, workplace, period, pricedShifts, totals }`.
+// A payday is every statement paid on one date: `{ paymentDate, statements, totals }`.
+import { groupBy, sortBy } from './collections';
+import { isDateInRange } from './date';
+import { hasRecurringPayday } from './paySchedule';
+import { priceShifts, sumShiftPay } from './payTotals';
+
+/** Builds the statement of `period` from `workplaceShifts`, which may extend beyond the period. */
+export function buildStatement(workplace, period, workplaceShifts) {
+  const periodShifts = workplaceShifts.filter((shift) => isDateInRange(shift.date, period));
+  const pricedShifts = priceShifts(periodShifts, [workplace]);
+  const key = `${workplace.id}/${period.startDate}`;
+  return { key, workplace, period, pricedShifts, totals: sumShiftPay(pricedShifts) };
+}
+
+/** Builds the paydays of `workplacePeriods`, an array of `{ workplace, period }`, in date order. */
+export function buildPaydays(workplacePeriods, shifts) {
+  const shiftsByWorkplaceId = groupBy(shifts, (shift) => shift.workplaceId);
+  const allStatements = workplacePeriods
+    .map(({ workplace, period }) =>
+      buildStatement(workplace, period, shiftsByWorkplaceId.get(workplace.id) ?? []),
+    )
+    .filter(({ workplace, totals }) => totals.shiftCount > 0 || hasRecurringPayday(workplace));
+
+  const statementsByDate = groupBy(allStatements, ({ period }) => period.paymentDate);
+  const paydays = [...statementsByDate].map(([paymentDate, statements]) => ({
+    paymentDate,
+    statements,
+    totals: sumShiftPay(statements.flatMap((statement) => statement.pricedShifts)),
+  }));
+  return sortBy(paydays, (payday) => payday.paymentDate);
+}
+
+/** Returns the distinct workplaces that pay for at least one shift on `payday`. */
+export function listPayingWorkplaces(payday) {
+  const paidStatements = payday.statements.filter(({ totals }) => totals.shiftCount > 0);
+  return [...new Set(paidStatements.map(({ workplace }) => workplace))];
+}

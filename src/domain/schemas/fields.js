@@ -1,0 +1,44 @@
+// Field schemas. An issue's `message` is an error code, translated under `validation` in i18n.
+// `zod/v3` is 0.46 MB less Hermes bytecode than the package's root entry.
+import { z } from 'zod/v3';
+import { isCalendarDate, MAX_DATE, MIN_DATE } from '../date';
+import { MINUTES_PER_DAY } from '../time';
+
+export function createIntegerSchema(min, max, errorCode) {
+  return z.number({ message: errorCode }).int(errorCode).min(min, errorCode).max(max, errorCode);
+}
+
+/** Accepts a number with at most two decimals. */
+export function createDecimalSchema(min, max, errorCode) {
+  return z
+    .number({ message: errorCode })
+    .min(min, errorCode)
+    .max(max, errorCode)
+    .refine((value) => Math.round(value * 100) / 100 === value, errorCode);
+}
+
+/** Trims the text and counts code points, so that an emoji or a rare kanji is one character. */
+export function createTextSchema(minLength, maxLength, errorCode) {
+  return z
+    .string({ message: errorCode })
+    .trim()
+    .min(minLength, errorCode)
+    .refine((text) => text.length <= maxLength || [...text].length <= maxLength, errorCode);
+}
+
+export const idSchema = z.string({ message: 'required' }).uuid('required');
+export const nameSchema = createTextSchema(1, 40, 'name');
+export const timeSchema = z.string({ message: 'time' }).regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
+export const timestampSchema = z.string().datetime({ offset: true, local: true });
+export const weekdaySchema = createIntegerSchema(0, 6, 'required');
+export const dayOfMonthSchema = createIntegerSchema(0, 31, 'required');
+export const yenSchema = createIntegerSchema(0, 100_000, 'yen');
+export const incomeSchema = createIntegerSchema(0, 99_999_999, 'income');
+export const thresholdSchema = createIntegerSchema(0, MINUTES_PER_DAY, 'threshold');
+
+/** A calculated date, such as a period bound, which can fall outside the enterable years. */
+export const calendarDateSchema = z.string({ message: 'date' }).refine(isCalendarDate, 'date');
+
+export const enteredDateSchema = z
+  .string({ message: 'date' })
+  .refine((date) => isCalendarDate(date) && date >= MIN_DATE && date <= MAX_DATE, 'date');
