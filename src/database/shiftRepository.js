@@ -1,0 +1,91 @@
+import { SHIFT_FIELDS } from '../domain/schemas/shift';
+import { upsertRows } from './statements';
+
+function toShift(row) {
+  return {
+    ...row,
+    is24HourShift: row.is24HourShift === 1,
+    isHoliday: row.isHoliday === 1,
+    transport: row.transport === 1,
+  };
+}
+
+async function selectShifts(connection, clauses, parameters) {
+  const rows = await connection.getAllAsync(`SELECT * FROM shifts ${clauses}`, parameters);
+  return rows.map(toShift);
+}
+
+/** Returns the shifts that start in the range, in chronological order. */
+export function listShiftsInRange(connection, { startDate, endDate }) {
+  return selectShifts(connection, 'WHERE date BETWEEN ? AND ? ORDER BY date, start', [
+    startDate,
+    endDate,
+  ]);
+}
+
+export function listShiftsByIds(connection, shiftIds) {
+  return selectShifts(connection, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(shiftIds),
+  ]);
+}
+
+/** Returns the shifts of a workplace that start after `now`, a `{ date, time }`. */
+export function listFutureShifts(connection, workplaceId, now) {
+  return selectShifts(connection, 'WHERE workplaceId = ? AND (date, start) > (?, ?)', [
+    workplaceId,
+    now.date,
+    now.time,
+  ]);
+}
+
+export async function findFirstShiftAfterDate(connection, date) {
+  const [shift] = await selectShifts(connection, 'WHERE date > ? ORDER BY date, start LIMIT 1', [
+    date,
+  ]);
+  return shift ?? null;
+}
+
+/** Returns up to `limit` shifts of unarchived workplaces, the most recently saved first. */
+export function listRecentlySavedShifts(connection, limit) {
+  return selectShifts(
+    connection,
+    `WHERE workplaceId NOT IN (SELECT id FROM workplaces WHERE archived)
+     ORDER BY updatedAt DESC, rowid DESC LIMIT ?`,
+    [limit],
+  );
+}
+
+/** Returns the first `limit` distinct dates, from `startDate`, on which a workplace has shifts. */
+export async function listShiftDates(connection, { workplaceId, startDate, limit }) {
+  const rows = await connection.getAllAsync(
+    'SELECT DISTINCT date FROM shifts WHERE workplaceId = ? AND date >= ? ORDER BY date LIMIT ?',
+    [workplaceId, startDate, limit],
+  );
+  return rows.map((row) => row.date);
+}
+
+/** Returns the first date, from `startDate`, on which no shift starts. */
+export async function findFirstDateWithoutShift(connection, startDate) {
+  const row = await connection.getFirstAsync(
+    `WITH RECURSIVE candidates (date) AS (
+       SELECT ?
+       UNION ALL
+       SELECT date(candidates.date, '+1 day') FROM candidates
+       WHERE EXISTS (SELECT 1 FROM shifts WHERE shifts.date = candidates.date)
+     )
+     SELECT MAX(date) AS date FROM candidates`,
+    [startDate],
+  );
+  return row.date;
+}
+
+/** Writes every field except `calendarEventId`, which is not part of `shiftSchema`. */
+export function upsertShifts(connection, shifts) {
+  return upsertRows(connection, 'shifts', SHIFT_FIELDS, shifts);
+}
+
+export function deleteShiftsByIds(connection, shiftIds) {
+  return connection.runAsync('DELETE FROM shifts WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(shiftIds),
+  ]);
+}

@@ -1,0 +1,70 @@
+import { deleteRotationsWithoutWorkingDay } from '../database/rotationRepository';
+import { getSettings } from '../database/settingsRepository';
+import { listFutureShifts } from '../database/shiftRepository';
+import {
+  deleteWorkplaceById,
+  getWorkplaceUsage,
+  listWorkplaces,
+  upsertWorkplaces,
+} from '../database/workplaceRepository';
+import { toWallClock } from '../domain/time';
+import { createWorkplaceDraft } from '../domain/workplace';
+import { readUpcomingPaydays } from './paydayService';
+import { writeShiftChanges } from './shiftChangeService';
+
+export function loadWorkplaces({ database }) {
+  return database.runQuery(listWorkplaces);
+}
+
+/** Resolves to `{ workplace, nextPayday }` for each workplace; `nextPayday` can be null. */
+export function loadWorkplaceOverviews({ database }, { today }) {
+  return database.runQuery(async (connection) => {
+    const overviews = [];
+    for (const workplace of await listWorkplaces(connection)) {
+      const { nextPayday } = await readUpcomingPaydays(connection, [workplace], today);
+      overviews.push({ workplace, nextPayday });
+    }
+    return overviews;
+  });
+}
+
+/**
+ * Resolves to `{ workplace, usage }`: the stored workplace, or a new draft without `workplaceId`,
+ * and the counts of its dependent records.
+ */
+export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceId }) {
+  const now = clock.now();
+  return database.runQuery(async (connection) => {
+    const existingWorkplaces = await listWorkplaces(connection);
+    const workplace =
+      existingWorkplaces.find(({ id }) => id === workplaceId) ??
+      createWorkplaceDraft({
+        id: generateId(),
+        createdAt: now.toISOString(),
+        existingWorkplaces,
+        settings: await getSettings(connection),
+      });
+    const usage = await getWorkplaceUsage(connection, workplace.id, toWallClock(now));
+    return { workplace, usage };
+  });
+}
+
+/** Inserts or updates `workplace`, and resolves to the changes that restore any deleted shifts. */
+export function saveWorkplace({ database, clock }, { workplace, deletesFutureShifts }) {
+  const now = toWallClock(clock.now());
+  return database.runTransaction(async (connection) => {
+    await upsertWorkplaces(connection, [workplace]);
+    const deletedShifts = deletesFutureShifts
+      ? await listFutureShifts(connection, workplace.id, now)
+      : [];
+    return writeShiftChanges(connection, { upsertedShifts: [], deletedShifts });
+  });
+}
+
+/** Deletes a workplace with its shifts, templates, payslips and the rotations left without work. */
+export function deleteWorkplace({ database }, workplaceId) {
+  return database.runTransaction(async (connection) => {
+    await deleteWorkplaceById(connection, workplaceId);
+    await deleteRotationsWithoutWorkingDay(connection);
+  });
+}

@@ -1,0 +1,37 @@
+import { createFakeClock } from '../dev/clock.fake';
+import { SAMPLE_DATE_TIME } from '../dev/data/sampleBackup';
+import { seedDatabase } from '../dev/seedDatabase';
+import { listShiftsInRange } from '../src/database/shiftRepository';
+import { MAX_DATE, MIN_DATE } from '../src/domain/date';
+import { createServiceContext } from '../src/services/serviceContext';
+import { buildBackup, generateTestId } from './builders';
+import { openTestConnection } from './testConnection';
+
+/**
+ * Resolves to stand-in adapters, plus the `connection` that `openDatabase` returns. The database
+ * holds `buildBackup(records)`, or nothing when `isFreshInstall`. `adapters` replaces stand-ins.
+ */
+export async function createTestAdapters({
+  now = SAMPLE_DATE_TIME,
+  isFreshInstall = false,
+  adapters,
+  ...records
+} = {}) {
+  const connection = openTestConnection();
+  if (!isFreshInstall) await seedDatabase(connection, buildBackup(records));
+  return {
+    connection,
+    openDatabase: async () => connection,
+    clock: createFakeClock(now),
+    generateId: generateTestId,
+    ...adapters,
+  };
+}
+
+export async function createTestContext(options) {
+  return createServiceContext(await createTestAdapters(options));
+}
+
+export function listStoredShifts({ connection }) {
+  return listShiftsInRange(connection, { startDate: MIN_DATE, endDate: MAX_DATE });
+}

@@ -1,0 +1,25 @@
+import { Database } from 'node-sqlite3-wasm';
+
+/** Opens in-memory SQLite behind the subset of expo-sqlite's API that the app calls. */
+export function openTestConnection() {
+  const sqlite = new Database();
+  // expo-sqlite's default, so that a missing pragma in the app fails a test.
+  sqlite.exec('PRAGMA foreign_keys = OFF');
+
+  return {
+    execAsync: async (sql) => sqlite.exec(sql),
+    runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
+    getAllAsync: async (sql, parameters) => sqlite.all(sql, parameters),
+    getFirstAsync: async (sql, parameters) => sqlite.get(sql, parameters),
+    async withTransactionAsync(task) {
+      sqlite.exec('BEGIN');
+      try {
+        await task();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}
