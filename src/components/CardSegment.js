@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING } from '../constants/tokens';
+import { Separator } from './Separator';
+
+/** One row of a virtualized list. Consecutive segments appear as a single card. */
+export function CardSegment({ isFirst, isLast, children }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.segment,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {!isFirst && <Separator />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { paddingHorizontal: SPACING.lg, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+});

@@ -1,0 +1,28 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../constants/tokens';
+import { FadeInView } from './FadeInView';
+import { FLOATING_ACTION_CLEARANCE } from './FloatingAction';
+import { layoutStyles } from './layoutStyles';
+
+/** A scrolling column of cards. `hasFloatingAction` lets the last card scroll above that button. */
+export function ScreenScrollView({ hasFloatingAction = false, children }) {
+  return (
+    <ScrollView contentContainerStyle={styles.container}>
+      <FadeInView
+        style={[
+          layoutStyles.listContent,
+          styles.content,
+          hasFloatingAction && styles.floatingActionClearance,
+        ]}
+      >
+        {children}
+      </FadeInView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.md },
+  floatingActionClearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },
+});

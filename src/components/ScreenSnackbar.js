@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
+import { dismissSnackbar, useSnackbarStore } from '../stores/snackbarStore';
+
+const DURATION_MS = 4000;
+const ACTION_DURATION_MS = 10_000;
+
+/** Shows the store's snackbar on the focused screen, so that it survives navigation. */
+export function ScreenSnackbar() {
+  const { snackbar, sequenceNumber } = useSnackbarStore();
+  const isFocused = useIsFocused();
+  if (!snackbar || !isFocused) return null;
+
+  const { message, action } = snackbar;
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      action={action && { ...action, contentStyle: styles.action }}
+      duration={action ? ACTION_DURATION_MS : DURATION_MS}
+      onDismiss={dismissSnackbar}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { position: 'relative', paddingBottom: 0 },
+  snackbar: { marginTop: 0, marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
+  action: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,5 @@
+import { Divider } from 'react-native-paper';
+
+export function Separator({ style }) {
+  return <Divider bold style={style} />;
+}

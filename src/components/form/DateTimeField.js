@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../formatters/date';
+import { useToday } from '../../hooks/useClock';
+import { DateTimeDialog } from '../DateTimeDialog';
+import { PickerInput } from './PickerInput';
+import { useFormField } from './useFormField';
+
+function DateTimeInput({ mode, label, value, onChange, ...pickerProps }) {
+  return (
+    <PickerInput
+      label={label}
+      renderDialog={(closeDialog) => (
+        <DateTimeDialog
+          mode={mode}
+          title={label}
+          value={value}
+          onChange={onChange}
+          onDismiss={closeDialog}
+        />
+      )}
+      {...pickerProps}
+    />
+  );
+}
+
+export function DateInput({ value, ...inputProps }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <DateTimeInput
+      mode="date"
+      icon="calendar"
+      value={value}
+      text={formatDate(value, t, today)}
+      {...inputProps}
+    />
+  );
+}
+
+export function TimeInput({ value, ...inputProps }) {
+  return (
+    <DateTimeInput mode="time" icon="clock-outline" value={value} text={value} {...inputProps} />
+  );
+}
+
+export function DateField({ name, ...inputProps }) {
+  return <DateInput {...useFormField(name, [name])} {...inputProps} />;
+}
+
+export function TimeField({ name, dependentFields, ...inputProps }) {
+  return <TimeInput {...useFormField(name, dependentFields)} {...inputProps} />;
+}

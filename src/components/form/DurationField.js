@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SecondaryText } from '../AppText';
+import { TwoColumnGrid } from '../TwoColumnGrid';
+import { FieldContainer } from './FieldContainer';
+import { NumberInput } from './NumberField';
+import { useFormField } from './useFormField';
+
+const UNITS = ['hours', 'minutes'];
+
+/** A field that holds `{ hours, minutes }` as typed; `parseDurationInput` converts it. */
+export function DurationField({ name, label, helpText, placeholders = {} }) {
+  const { t } = useTranslation();
+  const { value, onChange, onBlur, errorMessage, containerRef } = useFormField(name);
+  return (
+    <FieldContainer containerRef={containerRef} errorMessage={errorMessage} helpText={helpText}>
+      <SecondaryText style={styles.label}>{label}</SecondaryText>
+      <TwoColumnGrid>
+        {UNITS.map((unit) => (
+          <NumberInput
+            key={unit}
+            aria-label={`${label} (${t(`time.units.${unit}`)})`}
+            unit={t(`time.units.${unit}`)}
+            placeholder={placeholders[unit]}
+            value={value[unit]}
+            error={Boolean(errorMessage)}
+            onChange={(text) => onChange({ ...value, [unit]: text })}
+            onBlur={onBlur}
+          />
+        ))}
+      </TwoColumnGrid>
+    </FieldContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: 6 },
+});

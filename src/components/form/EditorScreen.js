@@ -1,0 +1,55 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { dismissSnackbar } from '../../stores/snackbarStore';
+import { AppDialog } from '../AppDialog';
+import { BackAction } from '../BackAction';
+import { FormScreen } from './FormScreen';
+
+/** A `FormScreen` that confirms before discarding edits, and closes once `isComplete`. */
+export function EditorScreen({ form, isComplete, onSubmit, children, ...formScreenProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  // An Undo from the previous screen could change the record that this form has just loaded.
+  useEffect(() => dismissSnackbar(), []);
+
+  usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
+  // Navigates from an effect, after the render in which `usePreventRemove` stops blocking.
+  useEffect(() => {
+    if (isComplete) navigation.goBack();
+  }, [isComplete, navigation]);
+
+  function handleSubmit() {
+    if (!isComplete) onSubmit();
+  }
+
+  function discardEdits() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      leftAction={<BackAction />}
+      submitLabel={t('common.save')}
+      onSubmit={handleSubmit}
+      {...formScreenProps}
+    >
+      {children}
+      {blockedAction && (
+        <AppDialog
+          title={t('discard.title')}
+          message={t('discard.message')}
+          dismissLabel={t('discard.keepEditing')}
+          onDismiss={() => setBlockedAction(null)}
+          actions={[{ label: t('discard.confirm'), variant: 'destructive', onPress: discardEdits }]}
+        />
+      )}
+    </FormScreen>
+  );
+}

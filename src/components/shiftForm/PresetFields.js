@@ -1,0 +1,53 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isOvernight } from '../../domain/shiftTime';
+import { TimeField } from '../form/DateTimeField';
+import { NumberField } from '../form/NumberField';
+import { SelectField } from '../form/SelectField';
+import { TwoColumnGrid } from '../TwoColumnGrid';
+
+/** The fields whose validity depends on the other time fields. */
+export const TIME_DEPENDENT_FIELDS = ['end', 'breakMin', 'breakStart'];
+
+export function toWorkplaceOption({ id, name, color }) {
+  return { value: id, label: name, color };
+}
+
+/** Offers the unarchived workplaces and the one that the record already belongs to. */
+export function WorkplaceField({ workplaces }) {
+  const { t } = useTranslation();
+  const { defaultValues } = useFormState();
+  const options = workplaces
+    .filter(({ id, archived }) => !archived || id === defaultValues.workplaceId)
+    .map(toWorkplaceOption);
+  return <SelectField name="workplaceId" label={t('shift.workplace')} options={options} />;
+}
+
+export function BreakField() {
+  const { t } = useTranslation();
+  return (
+    <NumberField
+      name="breakMin"
+      dependentFields={TIME_DEPENDENT_FIELDS}
+      label={t('shift.break')}
+      unit={t('time.units.minutes')}
+    />
+  );
+}
+
+export function TimeRangeFields() {
+  const { t } = useTranslation();
+  const [start, end, is24HourShift] = useWatch({ name: ['start', 'end', 'is24HourShift'] });
+  const endsNextDay = isOvernight({ start, end, is24HourShift: is24HourShift && start === end });
+  return (
+    <TwoColumnGrid>
+      <TimeField name="start" dependentFields={TIME_DEPENDENT_FIELDS} label={t('shift.start')} />
+      <TimeField
+        name="end"
+        dependentFields={TIME_DEPENDENT_FIELDS}
+        label={t(endsNextDay ? 'shift.endNextDay' : 'shift.end')}
+        icon={endsNextDay ? 'weather-night' : 'clock-outline'}
+      />
+    </TwoColumnGrid>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { commitShiftChanges } from '../services/shiftChangeService';
+import { showSnackbar } from '../stores/snackbarStore';
+import { playHaptic } from './haptics';
+import { useActionMutation } from './useServiceMutation';
+
+/** Confirms a completed write with a haptic and a snackbar. */
+export function confirmWrite(message, action) {
+  playHaptic();
+  showSnackbar(message, action);
+}
+
+/** Returns `offerUndo(message, inverseChanges)`, which confirms a change to shifts with Undo. */
+export function useOfferUndo() {
+  const { t } = useTranslation();
+  const undoMutation = useActionMutation(commitShiftChanges, {
+    onSuccess: () => showSnackbar(t('common.undone')),
+  });
+
+  return function offerUndo(message, inverseChanges) {
+    confirmWrite(message, {
+      label: t('common.undo'),
+      onPress: () => undoMutation.mutate(inverseChanges),
+    });
+  };
+}
