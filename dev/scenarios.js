@@ -1,0 +1,54 @@
+import { getLocales } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { resolveLanguage } from '../src/i18n';
+import { createFakeClock } from './clock.fake';
+import { buildLargeBackup } from './data/largeBackup';
+import { buildMaxContentBackup } from './data/maxContentBackup';
+import { buildSampleBackup, SAMPLE_DATE_TIME } from './data/sampleBackup';
+import { seedDatabase } from './seedDatabase';
+import { injectWriteFailure } from './writeFailure';
+
+function openEmptyDatabase() {
+  return openDatabaseAsync(':memory:');
+}
+
+async function openSeededDatabase(buildBackup = buildSampleBackup) {
+  const connection = await openEmptyDatabase();
+  await seedDatabase(connection, buildBackup(resolveLanguage('system', getLocales())));
+  return connection;
+}
+
+async function openUnwritableDatabase() {
+  const connection = await openSeededDatabase();
+  injectWriteFailure(connection, () => true);
+  return connection;
+}
+
+/** Each scenario lists the adapters in which it differs from `sample`. */
+const SCENARIOS = {
+  sample: {},
+  empty: { openDatabase: openEmptyDatabase },
+  'on-shift': { clock: createFakeClock('2027-04-07 02:30') },
+  'max-content': { openDatabase: () => openSeededDatabase(buildMaxContentBackup) },
+  'large-dataset': {
+    openDatabase: () => openSeededDatabase((language) => buildLargeBackup(language, 30_000)),
+  },
+  'write-failure': { openDatabase: openUnwritableDatabase },
+  'open-failure': {
+    openDatabase: () => Promise.reject(new Error('SQLITE_CANTOPEN: injected open failure')),
+  },
+};
+
+/** Returns the adapters that `scenarioName` replaces. Its database is in memory. */
+export function getScenarioAdapters(scenarioName) {
+  if (!Object.hasOwn(SCENARIOS, scenarioName)) {
+    throw new RangeError(
+      `scenario must be one of ${Object.keys(SCENARIOS).join(', ')}, received ${scenarioName}`,
+    );
+  }
+  return {
+    clock: createFakeClock(SAMPLE_DATE_TIME),
+    openDatabase: () => openSeededDatabase(),
+    ...SCENARIOS[scenarioName],
+  };
+}

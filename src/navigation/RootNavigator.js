@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { layoutStyles } from '../components/layoutStyles';
+import { usePreferences } from '../hooks/usePreferences';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { PaydayScreen } from '../screens/Payday/PaydayScreen';
+import { ShiftEditorScreen } from '../screens/ShiftEditor/ShiftEditorScreen';
+import { WorkplaceEditorScreen } from '../screens/WorkplaceEditor/WorkplaceEditorScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+function createNavigationTheme({ dark, colors }) {
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { deviceState } = usePreferences();
+  const screenOptions = {
+    headerShown: false,
+    cardStyle: layoutStyles.fill,
+    animation: useReducedMotion() ? 'none' : undefined,
+  };
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        {deviceState.hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+            <Stack.Screen name="Payday" component={PaydayScreen} />
+            <Stack.Screen name="WorkplaceEditor" component={WorkplaceEditorScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

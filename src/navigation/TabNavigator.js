@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { WorkScreen } from '../screens/Work/WorkScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Work" component={WorkScreen} />
+    </Tabs.Navigator>
+  );
+}

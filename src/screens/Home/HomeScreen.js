@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { NoWorkplaceState } from '../../components/NoWorkplaceState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { formatLongDate } from '../../formatters/date';
+import { useToday } from '../../hooks/useClock';
+import { useHideSplash } from '../../hooks/useHideSplash';
+import { useHomeOverview } from '../../hooks/useHomeOverview';
+import { NextPaydayCard } from './NextPaydayCard';
+import { ShiftStatusSection } from './ShiftStatusSection';
+
+function HomeContent({ overview }) {
+  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday } = overview;
+  if (!hasWorkplaces) return <NoWorkplaceState />;
+  return (
+    <ScreenScrollView hasFloatingAction>
+      <ShiftStatusSection pricedShifts={nearbyShifts} />
+      {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
+    </ScreenScrollView>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const overviewQuery = useHomeOverview();
+  useHideSplash(!overviewQuery.isPending);
+
+  const addShiftAction = {
+    label: t('shift.add'),
+    onPress: () => navigation.navigate('ShiftEditor'),
+  };
+  return (
+    <Screen
+      title={formatLongDate(today, t)}
+      floatingAction={overviewQuery.data?.hasWorkplaces && addShiftAction}
+    >
+      <QueryContent query={overviewQuery}>
+        {(overview) => <HomeContent overview={overview} />}
+      </QueryContent>
+    </Screen>
+  );
+}

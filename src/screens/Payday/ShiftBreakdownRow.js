@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ValueRow } from '../../components/Amount';
+import { AppText } from '../../components/AppText';
+import { DatedRow } from '../../components/DatedRow';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Tag } from '../../components/Tag';
+import { isOvernight } from '../../domain/shiftTime';
+import { formatPayBreakdown } from '../../formatters/payBreakdown';
+import { formatTimeRange } from '../../formatters/time';
+import { formatYen } from '../../formatters/yen';
+
+export function ShiftBreakdownRow({ pricedShift, showsMonth }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shift, pay } = pricedShift;
+
+  return (
+    <DatedRow
+      date={shift.date}
+      showsMonth={showsMonth}
+      accessibilityHint={t('shift.openHint')}
+      onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
+    >
+      <View style={layoutStyles.row}>
+        <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
+          <AppText variant="titleSmall" style={layoutStyles.shrink}>
+            {formatTimeRange(shift, t)}
+          </AppText>
+          {isOvernight(shift) && <Tag tone="night" label={t('shift.overnight')} />}
+        </View>
+        <AppText variant="titleSmall">{formatYen(pay.total)}</AppText>
+      </View>
+      {formatPayBreakdown(pricedShift, t).map(({ part, label, formula, amount }) => (
+        <ValueRow
+          key={part}
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          label={label}
+          detail={formula}
+          value={amount}
+        />
+      ))}
+    </DatedRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ValueRow } from '../../components/Amount';
+import { AppText, SecondaryText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { MAX_FIXED_FONT_SCALE, SPACING } from '../../constants/tokens';
+import { formatPayAssumptions, formatPayBreakdown } from '../../formatters/payBreakdown';
+import { formatDuration } from '../../formatters/time';
+import { formatYen } from '../../formatters/yen';
+import { usePricedShift } from './usePricedShift';
+
+export function EstimateCard({ workplaces }) {
+  const { t } = useTranslation();
+  const pricedShift = usePricedShift(workplaces);
+  if (!pricedShift) return null;
+
+  return (
+    <Card gap={SPACING.xs}>
+      {formatPayBreakdown(pricedShift, t).map(({ part, label, formula, amount }) => (
+        <ValueRow key={part} label={label} detail={formula} value={amount} />
+      ))}
+      {formatPayAssumptions(pricedShift, t).map(({ fieldName, text }) => (
+        <SecondaryText key={fieldName}>{text}</SecondaryText>
+      ))}
+    </Card>
+  );
+}
+
+export function EstimateSummary({ workplaces }) {
+  const { t } = useTranslation();
+  const pricedShift = usePricedShift(workplaces);
+  if (!pricedShift) return <SecondaryText>{t('shiftEditor.noEstimate')}</SecondaryText>;
+
+  const { paidMin, total } = pricedShift.pay;
+  return (
+    <View accessible>
+      <SecondaryText>
+        {t('shiftEditor.estimate', { duration: formatDuration(paidMin, t), minutes: paidMin })}
+      </SecondaryText>
+      <AppText
+        variant="headlineMedium"
+        color="secondary"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
+        {formatYen(total)}
+      </AppText>
+    </View>
+  );
+}

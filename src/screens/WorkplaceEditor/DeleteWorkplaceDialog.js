@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { AppDialog } from '../../components/AppDialog';
+import { joinSentences } from '../../formatters/text';
+
+function formatUsage({ shiftCount, templateCount, payslipCount }, t) {
+  return Object.entries({ shifts: shiftCount, templates: templateCount, payslips: payslipCount })
+    .filter(([, count]) => count > 0)
+    .map(([collection, count]) => t(`records.counts.${collection}`, { count }))
+    .join(t('common.listSeparator'));
+}
+
+export function DeleteWorkplaceDialog({ workplace, usage, onArchive, onConfirm, onDismiss }) {
+  const { t } = useTranslation();
+  const records = formatUsage(usage, t);
+  const offersArchive = records !== '' && !workplace.archived;
+  const sentences = [
+    records && t('workplaceEditor.deleteRecords', { records }),
+    t('common.irreversible'),
+    offersArchive && t('workplaceEditor.archiveInstead'),
+  ];
+  const archiveAction = { label: t('workplaceEditor.archive'), onPress: onArchive };
+  const deleteAction = { label: t('common.delete'), variant: 'destructive', onPress: onConfirm };
+
+  return (
+    <AppDialog
+      title={t('common.deleteTitle', { name: workplace.name })}
+      message={joinSentences(sentences, t)}
+      onDismiss={onDismiss}
+      actions={offersArchive ? [archiveAction, deleteAction] : [deleteAction]}
+    />
+  );
+}
