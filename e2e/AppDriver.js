@@ -1,0 +1,56 @@
+import { createI18n } from '../src/i18n';
+
+/** Operates the app through roles and labels, and counts the taps. */
+export class AppDriver {
+  tapCount = 0;
+
+  constructor(page, { language, defaultScenario }) {
+    this.page = page;
+    this.defaultScenario = defaultScenario;
+    this.t = createI18n(language).t;
+  }
+
+  /** Loads the dev entry; a null `scenario` uses the persistent database. */
+  async openScenario(scenario = this.defaultScenario) {
+    await this.page.goto(scenario ? `/?scenario=${scenario}` : '/');
+    await this.page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  }
+
+  /** Returns the first control whose name starts with `name`, inside the dialog when one is open. */
+  async findControl(name, role = 'button') {
+    const dialog = this.page.getByRole('dialog');
+    const scope = (await dialog.count()) > 0 ? dialog : this.page;
+    const pattern =
+      name instanceof RegExp ? name : new RegExp(`^${name.replace(/[.*+?()]/g, '\\$&')}`);
+    return scope.getByRole(role, { name: pattern }).first();
+  }
+
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async pressControl(name, role) {
+    this.tapCount += 1;
+    await (await this.findControl(name, role)).click();
+  }
+
+  /** Presses the control that is labelled with the translation `key`. */
+  pressKey(key, role) {
+    return this.pressControl(this.t(key), role);
+  }
+
+  openTab(routeName) {
+    return this.pressKey(`tabs.${routeName}`, 'tab');
+  }
+
+  fillField(label, text) {
+    return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  }
+
+  /** Sets a date or time field through the picker stand-in. */
+  async pickValue(label, value) {
+    await this.pressControl(label);
+    await this.page.getByLabel(/^(date|time) picker$/).fill(value);
+    await this.pressKey('common.ok');
+  }
+}
