@@ -1,3 +1,4 @@
+import { groupBy } from '../domain/collections';
 import { upsertRows } from './statements';
 
 function toDayRows(rotation) {
@@ -6,6 +7,21 @@ function toDayRows(rotation) {
     dayIndex,
     templateId,
   }));
+}
+
+/** Returns every rotation in creation order. */
+export async function listRotations(connection) {
+  const rows = await connection.getAllAsync('SELECT id, name FROM rotations ORDER BY rowid');
+  const dayRows = await connection.getAllAsync('SELECT * FROM rotation_days ORDER BY dayIndex');
+  const dayRowsByRotationId = groupBy(dayRows, (dayRow) => dayRow.rotationId);
+  return rows.map((row) => ({
+    ...row,
+    days: dayRowsByRotationId.get(row.id).map((dayRow) => dayRow.templateId),
+  }));
+}
+
+export function deleteRotationById(connection, rotationId) {
+  return connection.runAsync('DELETE FROM rotations WHERE id = ?', [rotationId]);
 }
 
 export async function upsertRotations(connection, rotations) {

@@ -23,6 +23,12 @@ export function listShiftsInRange(connection, { startDate, endDate }) {
   ]);
 }
 
+export function listShiftsOnDates(connection, dates) {
+  return selectShifts(connection, 'WHERE date IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(dates),
+  ]);
+}
+
 export function listShiftsByIds(connection, shiftIds) {
   return selectShifts(connection, 'WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(shiftIds),
@@ -53,6 +59,15 @@ export function listRecentlySavedShifts(connection, limit) {
      ORDER BY updatedAt DESC, rowid DESC LIMIT ?`,
     [limit],
   );
+}
+
+export async function findLatestShift(connection, workplaceId) {
+  const [shift] = await selectShifts(
+    connection,
+    'WHERE workplaceId = ? ORDER BY date DESC, start DESC LIMIT 1',
+    [workplaceId],
+  );
+  return shift ?? null;
 }
 
 /** Returns the first `limit` distinct dates, from `startDate`, on which a workplace has shifts. */

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../domain/collections';
+
 // Each statement costs several native calls, and SQLite binds at most 32,766 variables.
 const BATCH_SIZE = 500;
 
@@ -14,8 +16,7 @@ export async function upsertRows(connection, table, columns, rows) {
   const assignments = columns.map((column) => `"${column}" = excluded."${column}"`).join(', ');
   const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
 
-  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-    const batch = rows.slice(offset, offset + BATCH_SIZE);
+  for (const batch of splitIntoChunks(rows, BATCH_SIZE)) {
     await connection.runAsync(
       `INSERT INTO ${table} (${columnList}) VALUES ${batch.map(() => rowPlaceholder).join(', ')}
        ON CONFLICT DO UPDATE SET ${assignments}`,

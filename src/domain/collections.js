@@ -28,3 +28,9 @@ export function pickFields(record, fieldNames) {
 export function hasEqualFields(firstRecord, secondRecord, fieldNames) {
   return fieldNames.every((fieldName) => firstRecord[fieldName] === secondRecord[fieldName]);
 }
+
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

@@ -4,9 +4,9 @@ import { getBoundingRange, offsetDate, toEpochDay } from './date';
 import { getShiftInterval } from './shiftTime';
 import { getOverlapMinutes } from './time';
 
-/** Returns the start dates of every shift that can overlap one of the non-empty `shifts`. */
-export function getOverlapSearchRange(shifts) {
-  const { startDate, endDate } = getBoundingRange(shifts.map((shift) => shift.date));
+/** Returns the start dates of every shift that can overlap a shift on one of `dates`. */
+export function getOverlapSearchRange(dates) {
+  const { startDate, endDate } = getBoundingRange(dates);
   return { startDate: offsetDate(startDate, -1), endDate: offsetDate(endDate, 1) };
 }
 

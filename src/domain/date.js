@@ -93,3 +93,16 @@ export function isCalendarDate(text) {
 export function spansMultipleMonths({ startDate, endDate }) {
   return getMonth(startDate) !== getMonth(endDate);
 }
+
+export function getMonthRange(month) {
+  return { startDate: `${month}-01`, endDate: getClampedDate(month, END_OF_MONTH) };
+}
+
+export function listDates({ startDate, endDate }) {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, dayOffset) => offsetDate(startDate, dayOffset));
+}
+
+export function isEnterableDate(date) {
+  return date >= MIN_DATE && date <= MAX_DATE;
+}

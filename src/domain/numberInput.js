@@ -1,9 +1,9 @@
 import { MINUTES_PER_HOUR, splitMinutes } from './time';
 
 // After NFKC normalization: an optional yen or plus sign, digits that may be grouped by
-// thousands, at most two decimals (1.200 is ambiguous) and an optional unit.
-const NUMBER_PATTERN =
-  /^[¥\\+]?\s*(\d{1,3}(?:[,、 ]\d{3})+|\d+)(\.\d{1,2})?\s*(?:円|%|分|時間|日|yen|min|h)?$/i;
+// thousands, at most two decimals (1.200 is ambiguous) and an optional yen or percent
+// suffix. A time unit is rejected, because `1h` in a field of minutes is not 1.
+const NUMBER_PATTERN = /^[¥\\+]?\s*(\d{1,3}(?:[,、 ]\d{3})+|\d+)(\.\d{1,2})?\s*(?:円|yen|%)?$/i;
 
 /**
  * Parses a non-negative number as people type it: `1,200`, `¥1200`, `１２００円`.
@@ -28,5 +28,5 @@ export function toDurationInput(minuteCount) {
 /** Returns the minute count of `{ hours, minutes }` texts, or `emptyValue` when both are blank. */
 export function parseDurationInput({ hours, minutes }, emptyValue = NaN) {
   if (`${hours}${minutes}`.trim() === '') return emptyValue;
-  return parseNumberInput(hours, 0) * MINUTES_PER_HOUR + parseNumberInput(minutes, 0);
+  return Math.round(parseNumberInput(hours, 0) * MINUTES_PER_HOUR) + parseNumberInput(minutes, 0);
 }

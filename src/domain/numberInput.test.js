@@ -15,9 +15,12 @@ describe('parseNumberInput', () => {
     expect(parseNumberInput(text)).toBe(1200);
   });
 
-  it.each(['abc', '-5', '1e3', '0x10', '12,00', '1.200', '1.2.3', '¥'])('rejects "%s"', (text) => {
-    expect(parseNumberInput(text, 0)).toBeNaN();
-  });
+  it.each(['abc', '1h', '-5', '1e3', '0x10', '12,00', '1.200', '1.2.3', '¥'])(
+    'rejects "%s"',
+    (text) => {
+      expect(parseNumberInput(text, 0)).toBeNaN();
+    },
+  );
 
   it('returns emptyValue for blank text', () => {
     expect(parseNumberInput('  ', null)).toBeNull();
@@ -29,6 +32,7 @@ describe('parseDurationInput', () => {
     ['14', '30', 870],
     ['8', '', 480],
     ['7.5', '', 450],
+    ['8.2', '', 492],
     ['', '480', 480],
     ['', '', null],
   ])('parses "%s" hours and "%s" minutes', (hours, minutes, expected) => {

@@ -1,5 +1,10 @@
 import { createShiftIndex } from './conflicts';
 
+/** Returns whether the shift of a plan entry is written. */
+export function isAccepted({ action }) {
+  return action === 'add' || action === 'overwrite';
+}
+
 function planShift(shift, { existingIndex, acceptedIndex, conflictPolicy }) {
   function isSameWorkplace(otherShift) {
     return otherShift.workplaceId === shift.workplaceId;
@@ -38,10 +43,20 @@ export function planShifts({ candidateShifts, existingShifts, conflictPolicy }) 
   for (const shift of candidateShifts) {
     const entry = planShift(shift, { existingIndex, acceptedIndex, conflictPolicy });
     entries.push(entry);
-    if (entry.action === 'skip' || entry.action === 'exclude') continue;
+    if (!isAccepted(entry)) continue;
     acceptedIndex.addShift(shift);
     upsertedShifts.push(shift);
     for (const conflictingShift of entry.conflicts) deletedShifts.add(conflictingShift);
   }
   return { entries, changes: { upsertedShifts, deletedShifts: [...deletedShifts] } };
+}
+
+export function countPlanOutcomes({ entries, changes }) {
+  const acceptedEntries = entries.filter(isAccepted);
+  return {
+    addedCount: acceptedEntries.length,
+    skippedCount: entries.length - acceptedEntries.length,
+    removedCount: changes.deletedShifts.length,
+    overlapCount: acceptedEntries.filter((entry) => entry.otherWorkplaceOverlaps.length > 0).length,
+  };
 }

@@ -57,3 +57,11 @@ export function createWorkplaceDraft({ id, createdAt, existingWorkplaces, settin
 export function filterActiveWorkplaces(workplaces) {
   return workplaces.filter((workplace) => !workplace.archived);
 }
+
+/** Gives a new shift or template without a workplace the first unarchived one, if there is one. */
+export function assignDefaultWorkplace(record, workplaces) {
+  return {
+    ...record,
+    workplaceId: record.workplaceId ?? filterActiveWorkplaces(workplaces)[0]?.id ?? null,
+  };
+}

@@ -91,3 +91,9 @@ export function formatDayOfMonth(day, t) {
   if (day === END_OF_MONTH) return t('date.endOfMonth');
   return t(`date.ordinal.${ORDINAL_CATEGORIES[day] ?? 'other'}`, { day });
 }
+
+/** `April 2027` */
+export function formatMonth(month, t) {
+  const { year, month: monthNumber } = splitDate(`${month}-01`);
+  return t('date.yearMonth', { year, month: formatMonthName(monthNumber, t, 'long') });
+}

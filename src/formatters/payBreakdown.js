@@ -8,9 +8,7 @@ function getFactors(part, pay, terms, t) {
   const wage = formatYen(terms.wage);
   switch (part) {
     case 'base':
-      return terms.wageType === 'daily'
-        ? [t('pay.dailyWage')]
-        : [wage, formatDuration(pay.paidMin, t)];
+      return terms.wageType === 'daily' ? [] : [wage, formatDuration(pay.paidMin, t)];
     case 'nightAmt':
       return [wage, `${terms.nightPercent}%`, formatDuration(pay.nightMin, t)];
     case 'otAmt':
@@ -27,7 +25,9 @@ export function formatPayBreakdown({ shift, workplace, pay }, t) {
   const terms = getPayTerms(shift, workplace);
   return PAY_PARTS.filter((part) => part === 'base' || pay[part] > 0).map((part) => ({
     part,
-    label: t(`pay.parts.${part}`),
+    label: t(
+      part === 'base' && terms.wageType === 'daily' ? 'workplace.wage.daily' : `pay.parts.${part}`,
+    ),
     formula: getFactors(part, pay, terms, t).join(' × '),
     amount: formatYen(pay[part]),
   }));

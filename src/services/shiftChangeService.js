@@ -14,14 +14,17 @@ function getIds(shifts) {
 
 async function assertNoConflict(connection, upsertedShifts, replacedIds) {
   if (upsertedShifts.length === 0) return;
-  const nearbyShifts = await listShiftsInRange(connection, getOverlapSearchRange(upsertedShifts));
+  const nearbyShifts = await listShiftsInRange(
+    connection,
+    getOverlapSearchRange(upsertedShifts.map((shift) => shift.date)),
+  );
   const unchangedShifts = nearbyShifts.filter((shift) => !replacedIds.has(shift.id));
   const conflict = findConflict([...unchangedShifts, ...upsertedShifts]);
   if (conflict) throw new DomainError('shiftConflict', { shiftIds: getIds(conflict) });
 }
 
-/** Does the work of `commitShiftChanges` inside the caller's transaction. */
-export async function writeShiftChanges(connection, { upsertedShifts, deletedShifts }) {
+/** Applies the changes and returns their inverse. */
+async function writeShiftChanges(connection, { upsertedShifts, deletedShifts }) {
   const previousShifts = await listShiftsByIds(
     connection,
     getIds([...upsertedShifts, ...deletedShifts]),
@@ -39,9 +42,18 @@ export async function writeShiftChanges(connection, { upsertedShifts, deletedShi
 }
 
 /**
- * Applies `changes` atomically and resolves to the inverse changes, which undo them.
+ * The one transaction that changes shifts. `prepareChanges(connection)` resolves to an object with
+ * `changes`; the result is that object plus `inverseChanges`, which undo them.
  * Rejects with `shiftConflict` when two shifts of one workplace would overlap.
  */
-export function commitShiftChanges({ database }, changes) {
-  return database.runTransaction((connection) => writeShiftChanges(connection, changes));
+export function runShiftTransaction({ database }, prepareChanges) {
+  return database.runTransaction(async (connection) => {
+    const plan = await prepareChanges(connection);
+    return { ...plan, inverseChanges: await writeShiftChanges(connection, plan.changes) };
+  });
+}
+
+/** Runs `runShiftTransaction` for `changes` that depend on no further read. */
+export function commitShiftChanges(serviceContext, changes) {
+  return runShiftTransaction(serviceContext, async () => ({ changes }));
 }

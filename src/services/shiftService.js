@@ -1,52 +1,65 @@
 import {
   findFirstDateWithoutShift,
+  findLatestShift,
   listRecentlySavedShifts,
   listShiftsByIds,
   listShiftsInRange,
+  listShiftsOnDates,
 } from '../database/shiftRepository';
 import { getOverlapSearchRange } from '../domain/conflicts';
-import { toDateString } from '../domain/date';
+import { MAX_DATE, toDateString } from '../domain/date';
 import { createDefaultPreset, createShift } from '../domain/shift';
-import { commitShiftChanges } from './shiftChangeService';
+import { commitShiftChanges, runShiftTransaction } from './shiftChangeService';
 
 const RECENT_SHIFT_LIMIT = 40;
 
-async function createShiftDraft(connection, { id, now, date, workplaceId, recentShifts }) {
-  const lastShift = recentShifts.find((shift) => !workplaceId || shift.workplaceId === workplaceId);
-  return createShift({
-    id,
-    date: date ?? (await findFirstDateWithoutShift(connection, toDateString(now))),
-    preset: lastShift ?? createDefaultPreset(workplaceId ?? null),
-    templateId: lastShift?.templateId ?? null,
-    updatedAt: now.toISOString(),
-  });
+/** Returns the first date of `range` without a shift, or its last date when all have one. */
+async function readDefaultDate(connection, { startDate, endDate }) {
+  const freeDate = await findFirstDateWithoutShift(connection, startDate);
+  return freeDate < endDate ? freeDate : endDate;
 }
 
 /**
- * Resolves to `{ shift, recentShifts }`. With `shiftId`, `shift` is the stored shift, or null when
- * it no longer exists. Otherwise it is a new shift with the preset of the last saved one, on the
- * optional `date` and at the optional `workplaceId`.
+ * Resolves to `{ shift, recentShifts, duplicateId }`.
+ * - With `shiftId`: the stored shift, or null when it no longer exists, and the id for a copy of it.
+ * - Otherwise: a new shift with the preset of the last saved one, or of the latest one at
+ *   `workplaceId`. It is on `date`, or else on the first free date of `dateRange` or from today.
  */
-export function loadShiftDraft({ database, clock, generateId }, { shiftId, date, workplaceId }) {
+export function loadShiftDraft(
+  { database, clock, generateId },
+  { shiftId, date, dateRange, workplaceId },
+) {
+  const now = clock.now();
   return database.runQuery(async (connection) => {
     const recentShifts = await listRecentlySavedShifts(connection, RECENT_SHIFT_LIMIT);
     if (shiftId) {
       const [storedShift = null] = await listShiftsByIds(connection, [shiftId]);
-      return { shift: storedShift, recentShifts };
+      return { shift: storedShift, recentShifts, duplicateId: generateId() };
     }
-    const options = { id: generateId(), now: clock.now(), date, workplaceId, recentShifts };
-    return { shift: await createShiftDraft(connection, options), recentShifts };
+
+    const lastShift = workplaceId
+      ? await findLatestShift(connection, workplaceId)
+      : recentShifts[0];
+    const searchRange = dateRange ?? { startDate: toDateString(now), endDate: MAX_DATE };
+    const shift = createShift({
+      id: generateId(),
+      date: date ?? (await readDefaultDate(connection, searchRange)),
+      preset: lastShift ?? createDefaultPreset(workplaceId ?? null),
+      templateId: lastShift?.templateId ?? null,
+      updatedAt: now.toISOString(),
+    });
+    return { shift, recentShifts };
   });
 }
 
 /** Resolves to every shift that can overlap a shift that starts on `date`. */
 export function loadAdjacentShifts({ database }, { date }) {
   return database.runQuery((connection) =>
-    listShiftsInRange(connection, getOverlapSearchRange([{ date }])),
+    listShiftsInRange(connection, getOverlapSearchRange([date])),
   );
 }
 
-/** Inserts or updates `shift` and resolves to the inverse changes. */
+/** Inserts or updates `shift` and resolves to `{ changes, inverseChanges }`. */
 export function saveShift(serviceContext, shift) {
   const updatedAt = serviceContext.clock.now().toISOString();
   return commitShiftChanges(serviceContext, {
@@ -55,7 +68,13 @@ export function saveShift(serviceContext, shift) {
   });
 }
 
-/** Deletes `shifts` and resolves to the inverse changes. */
+/** Deletes `shifts` and resolves to `{ changes, inverseChanges }`. */
 export function deleteShifts(serviceContext, shifts) {
   return commitShiftChanges(serviceContext, { upsertedShifts: [], deletedShifts: shifts });
+}
+
+export function deleteShiftsOnDates(serviceContext, dates) {
+  return runShiftTransaction(serviceContext, async (connection) => ({
+    changes: { upsertedShifts: [], deletedShifts: await listShiftsOnDates(connection, dates) },
+  }));
 }

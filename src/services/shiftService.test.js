@@ -38,7 +38,8 @@ describe('inverse changes', () => {
     const context = await createTestContext({ shifts: [storedShift] });
     const expected = await listStoredShifts(context);
 
-    await commitShiftChanges(context, await applyChange(context));
+    const { inverseChanges } = await applyChange(context);
+    await commitShiftChanges(context, inverseChanges);
 
     expect(await listStoredShifts(context)).toEqual(expected);
   });

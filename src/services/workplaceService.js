@@ -10,7 +10,7 @@ import {
 import { toWallClock } from '../domain/time';
 import { createWorkplaceDraft } from '../domain/workplace';
 import { readUpcomingPaydays } from './paydayService';
-import { writeShiftChanges } from './shiftChangeService';
+import { runShiftTransaction } from './shiftChangeService';
 
 export function loadWorkplaces({ database }) {
   return database.runQuery(listWorkplaces);
@@ -49,15 +49,15 @@ export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceI
   });
 }
 
-/** Inserts or updates `workplace`, and resolves to the changes that restore any deleted shifts. */
-export function saveWorkplace({ database, clock }, { workplace, deletesFutureShifts }) {
-  const now = toWallClock(clock.now());
-  return database.runTransaction(async (connection) => {
+/** Inserts or updates `workplace` and resolves to `{ changes, inverseChanges }`. */
+export function saveWorkplace(serviceContext, { workplace, deletesFutureShifts }) {
+  const now = toWallClock(serviceContext.clock.now());
+  return runShiftTransaction(serviceContext, async (connection) => {
     await upsertWorkplaces(connection, [workplace]);
     const deletedShifts = deletesFutureShifts
       ? await listFutureShifts(connection, workplace.id, now)
       : [];
-    return writeShiftChanges(connection, { upsertedShifts: [], deletedShifts });
+    return { changes: { upsertedShifts: [], deletedShifts } };
   });
 }
 

@@ -1,7 +1,7 @@
 // Field schemas. An issue's `message` is an error code, translated under `validation` in i18n.
 // `zod/v3` is 0.46 MB less Hermes bytecode than the package's root entry.
 import { z } from 'zod/v3';
-import { isCalendarDate, MAX_DATE, MIN_DATE } from '../date';
+import { isCalendarDate, isEnterableDate } from '../date';
 import { MINUTES_PER_DAY } from '../time';
 
 export function createIntegerSchema(min, max, errorCode) {
@@ -41,4 +41,4 @@ export const calendarDateSchema = z.string({ message: 'date' }).refine(isCalenda
 
 export const enteredDateSchema = z
   .string({ message: 'date' })
-  .refine((date) => isCalendarDate(date) && date >= MIN_DATE && date <= MAX_DATE, 'date');
+  .refine((date) => isCalendarDate(date) && isEnterableDate(date), 'date');

@@ -1,0 +1,47 @@
+import { deleteRotationsWithoutWorkingDay, listRotations } from '../database/rotationRepository';
+import { deleteTemplateById, listTemplates, upsertTemplates } from '../database/templateRepository';
+import { listWorkplaces } from '../database/workplaceRepository';
+import { createDefaultPreset } from '../domain/shift';
+import { attachWorkplaces } from '../domain/template';
+
+/** Resolves to a template entry, `{ template, workplace }`, for each template in the user's order. */
+export function loadTemplateEntries({ database }) {
+  return database.runQuery(async (connection) =>
+    attachWorkplaces(await listTemplates(connection), await listWorkplaces(connection)),
+  );
+}
+
+/**
+ * Resolves to `{ template, rotations }`: the stored template and the rotations that use it, or
+ * without `templateId` a new template with the optional `preset`.
+ */
+export function loadTemplateDraft({ database, generateId }, { templateId, preset }) {
+  return database.runQuery(async (connection) => {
+    const templates = await listTemplates(connection);
+    const template = templates.find(({ id }) => id === templateId) ?? {
+      id: generateId(),
+      name: '',
+      calendarLabel: '',
+      ...(preset ?? createDefaultPreset(null)),
+      sortOrder: (templates.at(-1)?.sortOrder ?? -1) + 1,
+    };
+    const rotations = await listRotations(connection);
+    return { template, rotations: rotations.filter(({ days }) => days.includes(template.id)) };
+  });
+}
+
+export function saveTemplate({ database }, template) {
+  return database.runTransaction((connection) => upsertTemplates(connection, [template]));
+}
+
+export function reorderTemplates({ database }, orderedTemplates) {
+  const templates = orderedTemplates.map((template, sortOrder) => ({ ...template, sortOrder }));
+  return database.runTransaction((connection) => upsertTemplates(connection, templates));
+}
+
+export function deleteTemplate({ database }, templateId) {
+  return database.runTransaction(async (connection) => {
+    await deleteTemplateById(connection, templateId);
+    await deleteRotationsWithoutWorkingDay(connection);
+  });
+}
