@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { ServiceProvider } from './src/contexts/ServiceContext';
 import { DEFAULT_SETTINGS } from './src/domain/schemas/settings';
 import { usePreferencesQuery } from './src/hooks/usePreferences';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { StartupErrorScreen } from './src/screens/StartupError/StartupErrorScreen';
+import { DatabaseFailureScreen, RenderFailureScreen } from './src/screens/Failure/FailureScreen';
 
 const FONT_SOURCES = {
   [FONT_FAMILY.regular]: require('./assets/fonts/MPLUS1p-Regular.ttf'),
@@ -28,8 +29,10 @@ function AppContent() {
 
   return (
     <AppearanceProvider settings={preferences?.settings ?? DEFAULT_SETTINGS}>
-      {preferences && <RootNavigator />}
-      {!preferences && error && <StartupErrorScreen error={error} onRetry={() => refetch()} />}
+      <ErrorBoundary FallbackComponent={RenderFailureScreen}>
+        {preferences && <RootNavigator />}
+      </ErrorBoundary>
+      {!preferences && error && <DatabaseFailureScreen error={error} onRetry={refetch} />}
     </AppearanceProvider>
   );
 }

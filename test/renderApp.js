@@ -1,11 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { FakeDateTimePicker } from '../dev/DateTimePicker.fake';
+import { useCalendarStore } from '../src/stores/calendarStore';
+import { useInteractionStore } from '../src/stores/interactionStore';
 import { useSnackbarStore } from '../src/stores/snackbarStore';
 import { waitForIdle } from './interactions';
 import { createTestAdapters } from './testAdapters';
 
-const STORES = [useSnackbarStore];
+const STORES = [useCalendarStore, useInteractionStore, useSnackbarStore];
 
 async function launchApp(adapters) {
   jest.useFakeTimers();

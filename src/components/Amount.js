@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_FIXED_FONT_SCALE, SPACING } from '../constants/tokens';
 import { formatYen } from '../formatters/yen';
 import { AppText, SecondaryText } from './AppText';
+import { layoutStyles } from './layoutStyles';
 
 /** The one large figure of a card. */
 export function LargeAmount({ amount }) {
@@ -24,10 +25,12 @@ export function ValueRow({
 }) {
   return (
     <View accessible style={styles.row}>
-      <AppText variant={variant} color={color} style={styles.label}>
-        {label}
-        {detail ? <SecondaryText> {detail}</SecondaryText> : null}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant={variant} color={color} style={layoutStyles.shrink}>
+          {label}
+        </AppText>
+        {detail ? <SecondaryText style={layoutStyles.shrink}>{detail}</SecondaryText> : null}
+      </View>
       <AppText variant={valueVariant} color={valueColor} style={styles.value}>
         {value}
       </AppText>
@@ -37,6 +40,12 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  label: { flex: 1 },
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
   value: { maxWidth: '65%', textAlign: 'right' },
 });

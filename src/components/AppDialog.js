@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens';
+import { registerOpenDialog } from '../stores/interactionStore';
 import { AppButton } from './AppButton';
 import { AppText, SecondaryText } from './AppText';
 
@@ -15,6 +16,7 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
   const { colors } = useTheme();
   // An open keyboard would cover the dialog's buttons.
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => registerOpenDialog(), []);
 
   return (
     <Portal>

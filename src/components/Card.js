@@ -4,6 +4,7 @@ import { CARD_SHADOW } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/tokens';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
+import { Separator } from './Separator';
 import { Touchable } from './Touchable';
 
 export function CardHeader({ title, accessory }) {
@@ -37,13 +38,15 @@ export function RowCard({ title, style, children }) {
   );
 }
 
-/** A card whose whole area is one button. */
-export function PressableCard({ onPress, children }) {
+/** A card that is one button, above an optional `footer` row. */
+export function PressableCard({ onPress, footer, children }) {
   return (
     <RowCard>
       <Touchable onPress={onPress} style={[layoutStyles.fullCardWidth, styles.pressableContent]}>
         {children}
       </Touchable>
+      {footer && <Separator />}
+      {footer}
     </RowCard>
   );
 }

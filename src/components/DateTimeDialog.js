@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { useServiceContext } from '../contexts/ServiceContext';
 import { showSnackbar } from '../stores/snackbarStore';
 
-/** Opens the `DateTimePicker` adapter while mounted. `onDismiss` follows every outcome. */
-export function DateTimeDialog({ mode, title, value, onChange, onDismiss }) {
+/** Opens the `DateTimePicker` adapter while mounted. `onClose` follows every outcome. */
+export function DateTimeDialog({ mode, title, value, onChange, onClose }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServiceContext();
 
   function handleConfirm(selectedValue) {
-    onDismiss();
+    onClose();
     onChange(selectedValue);
   }
 
   function handleError() {
-    onDismiss();
+    onClose();
     showSnackbar(t('errors.pickerFailed'));
   }
 
@@ -23,7 +23,7 @@ export function DateTimeDialog({ mode, title, value, onChange, onDismiss }) {
       title={title}
       value={value}
       onConfirm={handleConfirm}
-      onDismiss={onDismiss}
+      onDismiss={onClose}
       onError={handleError}
     />
   );

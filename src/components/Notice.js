@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ICON_SIZE, RADIUS, SPACING } from '../constants/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppButton } from './AppButton';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -14,10 +15,11 @@ const TONE_ICONS = {
 /** An inline error (`error`), warning (`tertiary`) or hint (`primary`), with an optional `action`. */
 export function Notice({ tone, message, action }) {
   const { colors } = useTheme();
+  useAnnouncement(tone !== 'primary' && message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
       <AppIcon name={TONE_ICONS[tone]} size={ICON_SIZE.md} color={tone} />
-      <AppText variant="bodySmall" role="alert" aria-live="polite" style={styles.message}>
+      <AppText variant="bodySmall" role="alert" style={styles.message}>
         {message}
       </AppText>
       {action && <AppButton {...action} style={styles.action} />}

@@ -1,16 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { dismissSnackbar, useSnackbarStore } from '../stores/snackbarStore';
 
 const DURATION_MS = 4000;
-const ACTION_DURATION_MS = 10_000;
+// Long enough to reach Undo with a screen reader.
+const ACTION_DURATION_MS = 20_000;
 
 /** Shows the store's snackbar on the focused screen, so that it survives navigation. */
 export function ScreenSnackbar() {
+  const { t } = useTranslation();
   const { snackbar, sequenceNumber } = useSnackbarStore();
   const isFocused = useIsFocused();
+  useAnnouncement(isFocused && snackbar?.message);
   if (!snackbar || !isFocused) return null;
 
   const { message, action } = snackbar;
@@ -21,6 +26,8 @@ export function ScreenSnackbar() {
       action={action && { ...action, contentStyle: styles.action }}
       duration={action ? ACTION_DURATION_MS : DURATION_MS}
       onDismiss={dismissSnackbar}
+      onIconPress={action && dismissSnackbar}
+      iconAccessibilityLabel={t('common.dismiss')}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >

@@ -22,5 +22,9 @@ export const layoutStyles = StyleSheet.create({
   },
   /** Extends a row to the edges of its card, so that press feedback spans the card's width. */
   fullCardWidth: { marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.lg },
+  /** Slightly under one seventh, so that rounding cannot wrap the seventh cell of a row. */
+  weekColumn: { width: '14.27%' },
+  /** A footer's main button beside a summary. */
+  footerButton: { minWidth: '34%', maxWidth: '55%' },
   listContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

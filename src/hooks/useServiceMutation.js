@@ -1,18 +1,17 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useServiceContext } from '../contexts/ServiceContext';
 import { dismissSnackbar, showSnackbar } from '../stores/snackbarStore';
 
 /**
  * Returns `{ mutate, isPending, isSuccess, error }` for `writeData(serviceContext, input)`. The caller
  * displays `error`. `onSuccess(result, input)` runs after the visible queries have reloaded.
- * `mutate` ignores calls while one is pending, so a double tap writes once.
+ * `mutate` ignores calls while any mutation is pending, so a double tap writes once.
  */
 export function useServiceMutation(writeData, { onSuccess, onError } = {}) {
   const serviceContext = useServiceContext();
   const queryClient = useQueryClient();
-  const isPendingRef = useRef(false);
 
   const mutation = useMutation({
     mutationFn: (input) => writeData(serviceContext, input),
@@ -23,14 +22,12 @@ export function useServiceMutation(writeData, { onSuccess, onError } = {}) {
       onSuccess?.(result, input);
     },
     onError,
-    onSettled: () => {
-      isPendingRef.current = false;
-    },
   });
 
   function runMutation(input, callbacks) {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
+    if (queryClient.isMutating() > 0) return;
+    // An open keyboard would cover the snackbar that reports the result.
+    Keyboard.dismiss();
     mutation.mutate(input, callbacks);
   }
 

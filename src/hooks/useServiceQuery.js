@@ -1,28 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 import { useServiceContext } from '../contexts/ServiceContext';
 
-/** Caches `loadData(serviceContext, parameters)` under `queryName` until the next commit. */
+const SCREEN_CACHE_TIMEOUT_MS = 300_000;
+
+/**
+ * Loads `loadData(serviceContext, parameters)` and reloads it after each commit. The result is
+ * dropped with its last observer, so a later mount never starts from records that were deleted.
+ */
 export function useServiceQuery(queryName, loadData, parameters, queryOptions) {
   const serviceContext = useServiceContext();
   return useQuery({
     queryKey: [queryName, parameters],
     queryFn: () => loadData(serviceContext, parameters),
     placeholderData: keepPreviousData,
+    gcTime: 0,
     ...queryOptions,
   });
 }
 
 /** A query for what a screen displays. After a commit, a hidden screen reloads on its next focus. */
 export function useScreenQuery(queryName, loadData, parameters) {
-  return useServiceQuery(queryName, loadData, parameters, { subscribed: useIsFocused() });
+  return useServiceQuery(queryName, loadData, parameters, {
+    subscribed: useIsFocused(),
+    gcTime: SCREEN_CACHE_TIMEOUT_MS,
+  });
 }
 
-/** A query for a form's initial values. It loads once per mount and is never served from cache. */
+/** A query for a form's initial values. Each mount loads its own, so two forms never share a new id. */
 export function useDraftQuery(queryName, loadData, parameters) {
-  return useServiceQuery(queryName, loadData, parameters, {
+  return useServiceQuery(`${queryName}/${useId()}`, loadData, parameters, {
     staleTime: 'static',
-    gcTime: 0,
     placeholderData: undefined,
   });
 }

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../formatters/date';
 import {
   deleteShifts,
+  deleteShiftsOnDates,
   loadAdjacentShifts,
   loadShiftDraft,
   saveShift,
 } from '../services/shiftService';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
-import { useDraftQuery, useScreenQuery } from './useServiceQuery';
+import { useDraftQuery, useServiceQuery } from './useServiceQuery';
 import { useOfferUndo } from './useUndo';
 
 export function useShiftDraft(parameters) {
@@ -15,23 +16,36 @@ export function useShiftDraft(parameters) {
 }
 
 export function useAdjacentShifts(date) {
-  return useScreenQuery('adjacentShifts', loadAdjacentShifts, { date });
+  return useServiceQuery('adjacentShifts', loadAdjacentShifts, { date });
 }
 
 export function useSaveShift() {
   const { t } = useTranslation();
   const offerUndo = useOfferUndo();
   return useServiceMutation(saveShift, {
-    onSuccess: (inverseChanges, shift) =>
+    onSuccess: ({ inverseChanges }, shift) =>
       offerUndo(t('shiftEditor.saved', { date: formatDate(shift.date, t) }), inverseChanges),
   });
 }
 
-export function useDeleteShifts() {
+function useDeletionMutation(deleteData) {
   const { t } = useTranslation();
   const offerUndo = useOfferUndo();
-  return useActionMutation(deleteShifts, {
-    onSuccess: (inverseChanges, shifts) =>
-      offerUndo(t('shift.deleted', { count: shifts.length }), inverseChanges),
+  return useActionMutation(deleteData, {
+    onSuccess: ({ changes, inverseChanges }) => {
+      const count = changes.deletedShifts.length;
+      offerUndo(
+        count === 0 ? t('shift.nothingToDelete') : t('shift.deleted', { count }),
+        inverseChanges,
+      );
+    },
   });
+}
+
+export function useDeleteShifts() {
+  return useDeletionMutation(deleteShifts);
+}
+
+export function useDeleteShiftsOnDates() {
+  return useDeletionMutation(deleteShiftsOnDates);
 }

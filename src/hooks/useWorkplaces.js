@@ -9,7 +9,7 @@ import {
 import { useToday } from './useClock';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useScreenQuery, useServiceQuery } from './useServiceQuery';
-import { confirmWrite, useOfferUndo } from './useUndo';
+import { showWriteSuccess, useOfferUndo } from './useUndo';
 
 export function useWorkplaces() {
   return useServiceQuery('workplaces', loadWorkplaces);
@@ -25,21 +25,22 @@ export function useWorkplaceDraft(workplaceId) {
 
 export function useSaveWorkplace() {
   const { t } = useTranslation();
-  const offerUndo = useOfferUndo();
   return useServiceMutation(saveWorkplace, {
-    onSuccess: (inverseChanges, { workplace }) => {
-      const deletedShiftCount = inverseChanges.upsertedShifts.length;
-      if (deletedShiftCount > 0)
-        offerUndo(t('shift.deleted', { count: deletedShiftCount }), inverseChanges);
-      else
-        confirmWrite(t(workplace.archived ? 'workplaceEditor.archived' : 'workplaceEditor.saved'));
-    },
+    onSuccess: () => showWriteSuccess(t('workplaceEditor.saved')),
+  });
+}
+
+export function useArchiveWorkplace() {
+  const { t } = useTranslation();
+  const offerUndo = useOfferUndo(t('workplaceEditor.restoreShifts'));
+  return useActionMutation(saveWorkplace, {
+    onSuccess: ({ inverseChanges }) => offerUndo(t('workplaceEditor.archived'), inverseChanges),
   });
 }
 
 export function useDeleteWorkplace() {
   const { t } = useTranslation();
   return useActionMutation(deleteWorkplace, {
-    onSuccess: () => confirmWrite(t('workplaceEditor.deleted')),
+    onSuccess: () => showWriteSuccess(t('workplaceEditor.deleted')),
   });
 }

@@ -7,8 +7,12 @@ import { layoutStyles } from '../components/layoutStyles';
 import { usePreferences } from '../hooks/usePreferences';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaydayScreen } from '../screens/Payday/PaydayScreen';
+import { RotationApplyScreen } from '../screens/RotationApply/RotationApplyScreen';
+import { RotationEditorScreen } from '../screens/RotationEditor/RotationEditorScreen';
 import { ShiftEditorScreen } from '../screens/ShiftEditor/ShiftEditorScreen';
+import { TemplateEditorScreen } from '../screens/TemplateEditor/TemplateEditorScreen';
 import { WorkplaceEditorScreen } from '../screens/WorkplaceEditor/WorkplaceEditorScreen';
+import { InteractionGuard } from './InteractionGuard';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -33,18 +37,23 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={screenOptions}>
-        {deviceState.hasCompletedOnboarding ? (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
-            <Stack.Screen name="Payday" component={PaydayScreen} />
-            <Stack.Screen name="WorkplaceEditor" component={WorkplaceEditorScreen} />
-          </>
-        ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        )}
-      </Stack.Navigator>
+      <InteractionGuard>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {deviceState.hasCompletedOnboarding ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+              <Stack.Screen name="Payday" component={PaydayScreen} />
+              <Stack.Screen name="WorkplaceEditor" component={WorkplaceEditorScreen} />
+              <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+              <Stack.Screen name="RotationEditor" component={RotationEditorScreen} />
+              <Stack.Screen name="RotationApply" component={RotationApplyScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+        </Stack.Navigator>
+      </InteractionGuard>
     </NavigationContainer>
   );
 }

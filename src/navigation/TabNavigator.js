@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { WorkScreen } from '../screens/Work/WorkScreen';
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen name="Work" component={WorkScreen} />
     </Tabs.Navigator>
   );

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { formatDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
 import { DateTimeDialog } from '../DateTimeDialog';
 import { PickerInput } from './PickerInput';
 import { useFormField } from './useFormField';
+
+const MIN_WIDTH_FOR_DATE_ICON = 380;
 
 function DateTimeInput({ mode, label, value, onChange, ...pickerProps }) {
   return (
@@ -15,7 +18,7 @@ function DateTimeInput({ mode, label, value, onChange, ...pickerProps }) {
           title={label}
           value={value}
           onChange={onChange}
-          onDismiss={closeDialog}
+          onClose={closeDialog}
         />
       )}
       {...pickerProps}
@@ -26,10 +29,11 @@ function DateTimeInput({ mode, label, value, onChange, ...pickerProps }) {
 export function DateInput({ value, ...inputProps }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { width } = useWindowDimensions();
   return (
     <DateTimeInput
       mode="date"
-      icon="calendar"
+      icon={width >= MIN_WIDTH_FOR_DATE_ICON && 'calendar'}
       value={value}
       text={formatDate(value, t, today)}
       {...inputProps}

@@ -20,7 +20,7 @@ export function EditorScreen({ form, isComplete, onSubmit, children, ...formScre
   usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
   // Navigates from an effect, after the render in which `usePreventRemove` stops blocking.
   useEffect(() => {
-    if (isComplete) navigation.goBack();
+    if (isComplete && navigation.isFocused()) navigation.goBack();
   }, [isComplete, navigation]);
 
   function handleSubmit() {

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText, SecondaryText } from '../AppText';
 
 /** Shows `errorMessage`, or else `helpText`, under a control. */
 export function FieldContainer({ containerRef, errorMessage, helpText, children }) {
+  useAnnouncement(errorMessage);
   return (
     <View ref={containerRef} collapsable={false}>
       {children}
@@ -12,7 +14,7 @@ export function FieldContainer({ containerRef, errorMessage, helpText, children 
           variant="caption"
           color="error"
           role="alert"
-          aria-live="polite"
+
           style={styles.message}
         >
           {errorMessage}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/tokens';
+import { suppressDoubleTap } from '../../stores/interactionStore';
 import { AppButton } from '../AppButton';
 import { layoutStyles } from '../layoutStyles';
 import { Notice } from '../Notice';
@@ -36,13 +37,18 @@ export function FormScreen({
     );
   }
 
+  function handleSubmitPress() {
+    suppressDoubleTap();
+    onSubmit();
+  }
+
   const footer = (
     <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       {submitError ? (
         <Notice
           tone="error"
           message={t('errors.saveFailed')}
-          action={{ label: t('common.retry'), onPress: onSubmit }}
+          action={{ label: t('common.retry'), onPress: handleSubmitPress }}
         />
       ) : (
         notice
@@ -52,8 +58,8 @@ export function FormScreen({
         <AppButton
           variant="contained"
           label={submitLabel}
-          onPress={onSubmit}
-          style={summary ? styles.compactSubmit : layoutStyles.fill}
+          onPress={handleSubmitPress}
+          style={summary ? layoutStyles.footerButton : layoutStyles.fill}
         />
       </View>
     </ScreenFooter>
@@ -84,5 +90,4 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  compactSubmit: { minWidth: '34%' },
 });

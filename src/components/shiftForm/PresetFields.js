@@ -1,13 +1,24 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { pickFields } from '../../domain/collections';
+import { createDefaultPreset } from '../../domain/shift';
 import { isOvernight } from '../../domain/shiftTime';
 import { TimeField } from '../form/DateTimeField';
 import { NumberField } from '../form/NumberField';
 import { SelectField } from '../form/SelectField';
+import { setFormValues } from '../form/useRecordForm';
 import { TwoColumnGrid } from '../TwoColumnGrid';
+import { toPresetFormValues } from './presetFormValues';
 
 /** The fields whose validity depends on the other time fields. */
 export const TIME_DEPENDENT_FIELDS = ['end', 'breakMin', 'breakStart'];
+
+const EMPLOYER_FIELDS = [
+  'workplaceId',
+  'flatAllowance',
+  'wageOverride',
+  'overtimeThresholdOverrideMin',
+];
 
 export function toWorkplaceOption({ id, name, color }) {
   return { value: id, label: name, color };
@@ -16,11 +27,29 @@ export function toWorkplaceOption({ id, name, color }) {
 /** Offers the unarchived workplaces and the one that the record already belongs to. */
 export function WorkplaceField({ workplaces }) {
   const { t } = useTranslation();
+  const form = useFormContext();
   const { defaultValues } = useFormState();
   const options = workplaces
     .filter(({ id, archived }) => !archived || id === defaultValues.workplaceId)
     .map(toWorkplaceOption);
-  return <SelectField name="workplaceId" label={t('shift.workplace')} options={options} />;
+
+  // An amount agreed with one employer does not apply at another.
+  function changeWorkplace(workplaceId) {
+    if (workplaceId === form.getValues('workplaceId')) return;
+    setFormValues(
+      form,
+      pickFields(toPresetFormValues(createDefaultPreset(workplaceId)), EMPLOYER_FIELDS),
+    );
+  }
+
+  return (
+    <SelectField
+      name="workplaceId"
+      label={t('shift.workplace')}
+      options={options}
+      onChange={changeWorkplace}
+    />
+  );
 }
 
 export function BreakField() {

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MAX_FIXED_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens';
-import { DAYS_PER_WEEK, END_OF_MONTH } from '../../domain/date';
+import { END_OF_MONTH } from '../../domain/date';
 import { formatDayOfMonth } from '../../formatters/date';
 import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 import { PickerInput } from '../form/PickerInput';
 import { useFormField } from '../form/useFormField';
+import { layoutStyles } from '../layoutStyles';
 import { Touchable } from '../Touchable';
 
 // Day 31 is not offered: it always equals the end of the month.
@@ -24,6 +25,7 @@ function DayOption({ day, isSelected, onPress }) {
       aria-checked={isSelected}
       onPress={onPress}
       style={[
+        layoutStyles.weekColumn,
         styles.cell,
         day === END_OF_MONTH && styles.wideCell,
         isSelected && { backgroundColor: colors.primary },
@@ -81,9 +83,7 @@ export function DayOfMonthField({ name, dependentFields, label, maxDay }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md },
-  // Slightly under one seventh, so that rounding cannot wrap the seventh cell.
   cell: {
-    width: `${99.9 / DAYS_PER_WEEK}%`,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { WEEKDAYS } from '../../domain/date';
-import { getMinimumMonthOffset } from '../../domain/payPeriod';
+import { getEffectiveMonthOffset } from '../../domain/payPeriod';
 import { MAX_FIRST_CLOSING_DAY } from '../../domain/schemas/workplace';
 import { formatWeekday } from '../../formatters/date';
 import { NumberField } from '../form/NumberField';
@@ -18,7 +18,7 @@ function MonthlyFields() {
   const [closingDay, payDay, payMonthOffset] = useWatch({
     name: ['closingDay', 'payDay', 'payMonthOffset'],
   });
-  const minimumOffset = getMinimumMonthOffset(closingDay, payDay);
+  const minimumOffset = getEffectiveMonthOffset({ closingDay, payDay, payMonthOffset: 0 });
   const offsetOptions = MONTH_OFFSETS.map((value) => ({
     value,
     label: t(`paySchedule.monthOffsets.${value}`),
@@ -34,7 +34,7 @@ function MonthlyFields() {
           name="payMonthOffset"
           label={t('paySchedule.payMonthOffset')}
           options={offsetOptions}
-          value={Math.max(payMonthOffset, minimumOffset)}
+          value={getEffectiveMonthOffset({ closingDay, payDay, payMonthOffset })}
         />
         <DayOfMonthField name="payDay" label={t('paySchedule.payDay')} />
       </TwoColumnGrid>

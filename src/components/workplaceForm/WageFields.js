@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { WAGE_TYPES } from '../../domain/schemas/workplace';
 import { YenField } from '../form/NumberField';
@@ -7,10 +7,23 @@ import { SegmentedField } from '../form/SegmentedField';
 export function WageFields() {
   const { t } = useTranslation();
   const wageType = useWatch({ name: 'wageType' });
+  const form = useFormContext();
+
+  // An hourly amount is never a plausible daily one, so the wage is entered again.
+  function changeWageType(nextWageType) {
+    if (nextWageType === wageType) return;
+    const { defaultValues } = form.formState;
+    form.setValue('wageType', nextWageType, { shouldDirty: true });
+    form.setValue('wage', nextWageType === defaultValues.wageType ? defaultValues.wage : '', {
+      shouldDirty: true,
+    });
+  }
+
   return (
     <>
       <SegmentedField
         name="wageType"
+        onChange={changeWageType}
         label={t('workplace.wageType')}
         options={WAGE_TYPES.map((value) => ({ value, label: t(`workplace.wageTypes.${value}`) }))}
       />

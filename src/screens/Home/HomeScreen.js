@@ -9,14 +9,16 @@ import { useHideSplash } from '../../hooks/useHideSplash';
 import { useHomeOverview } from '../../hooks/useHomeOverview';
 import { NextPaydayCard } from './NextPaydayCard';
 import { ShiftStatusSection } from './ShiftStatusSection';
+import { WeekCard } from './WeekCard';
 
 function HomeContent({ overview }) {
-  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday } = overview;
+  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week } = overview;
   if (!hasWorkplaces) return <NoWorkplaceState />;
   return (
     <ScreenScrollView hasFloatingAction>
       <ShiftStatusSection pricedShifts={nearbyShifts} />
       {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
+      <WeekCard week={week} />
     </ScreenScrollView>
   );
 }

@@ -47,6 +47,12 @@ export function NextPaydayCard({ nextPayday, followingPayday }) {
     navigation.navigate('Payday', { paymentDate });
   }
 
+  // Payday has one such button per statement.
+  const statementChoiceProps = {
+    label: t('payday.addShiftsToPayday'),
+    onPress: () => openPayday(nextPayday),
+  };
+
   return (
     <RowCard>
       <PaydaySection
@@ -55,7 +61,11 @@ export function NextPaydayCard({ nextPayday, followingPayday }) {
         onPress={() => openPayday(nextPayday)}
       />
       {!hasShifts && (
-        <AddPeriodShiftButton statement={nextPayday.statements[0]} style={styles.addButton} />
+        <AddPeriodShiftButton
+          statement={nextPayday.statements[0]}
+          style={styles.addButton}
+          {...(nextPayday.statements.length > 1 && statementChoiceProps)}
+        />
       )}
       {followingPayday && <Separator />}
       {followingPayday && hasShifts && (

@@ -24,7 +24,7 @@ function StatementLine({ statement, showsAmount }) {
         label={joinDetails(
           workplace.name,
           formatDateRange(period, t),
-          t('shift.count', { count: totals.shiftCount }),
+          totals.shiftCount > 0 && t('shift.count', { count: totals.shiftCount }),
         )}
         style={layoutStyles.fill}
       />

@@ -33,6 +33,7 @@ function OnboardingSteps({ initialWorkplace }) {
     setStep(STEPS.schedule);
   }
 
+  // Submitting validates every step, and an error in the next one must not block reaching it.
   function handleInvalidBasicsSubmit(errors) {
     if (!BASICS_FIELDS.some((fieldName) => fieldName in errors)) showScheduleStep();
   }

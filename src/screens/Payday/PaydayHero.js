@@ -30,11 +30,14 @@ export function PaydayHero({ payday }) {
         <HeroBadge label={formatRelativeDay(payday.paymentDate, t, today)} />
       </View>
       <HeroFigure>{formatYen(payday.totals.total)}</HeroFigure>
-      <AppText color="onHero">
-        {originalDate
-          ? t('payday.moved', { date: formatDate(originalDate, t) })
-          : t('payday.estimatedTotal')}
-      </AppText>
+      <View>
+        <AppText color="onHero">{t('payday.estimatedTotal')}</AppText>
+        {originalDate && (
+          <AppText variant="bodySmall" color="onHero">
+            {t('payday.moved', { date: formatDate(originalDate, t) })}
+          </AppText>
+        )}
+      </View>
     </Hero>
   );
 }

@@ -37,11 +37,8 @@ export function StatementCard({ statement }) {
         <SecondaryText>{joinDetails(formatDateRange(period, t), shiftSummary)}</SecondaryText>
       </View>
       <PayBar totals={totals} />
-      {hasShifts ? (
-        <PayPartLegend parts={PAY_PARTS} totals={totals} />
-      ) : (
-        <AddPeriodShiftButton statement={statement} />
-      )}
+      {hasShifts && <PayPartLegend parts={PAY_PARTS} totals={totals} />}
+      {!workplace.archived && <AddPeriodShiftButton statement={statement} />}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { planShifts } from '../../domain/shiftPlan';
@@ -19,19 +18,12 @@ function findOverlaps(pricedShift, existingShifts) {
 /** Names the shift that the form overlaps: an error at the same workplace, else a warning. */
 export function OverlapNotice({ workplaces }) {
   const { t } = useTranslation();
-  const { clearErrors } = useFormContext();
   const { data: adjacentShifts = [] } = useAdjacentShifts(useWatch({ name: 'date' }));
   const { conflicts, otherWorkplaceOverlaps } = findOverlaps(
     usePricedShift(workplaces),
     adjacentShifts,
   );
   const hasConflict = conflicts.length > 0;
-
-  // A rejected save marks `start`, but a change to any of several fields can resolve the conflict.
-  useEffect(() => {
-    if (hasConflict) return () => clearErrors('start');
-    return undefined;
-  }, [hasConflict, clearErrors]);
 
   const otherShift = conflicts[0] ?? otherWorkplaceOverlaps[0];
   if (!otherShift) return null;

@@ -4,27 +4,27 @@ import { EmptyState } from '../../components/EmptyState';
 import { NoWorkplaceState } from '../../components/NoWorkplaceState';
 import { findPendingQuery, PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { filterActiveWorkplaces } from '../../domain/workplace';
+import { assignDefaultWorkplace } from '../../domain/workplace';
 import { useShiftDraft } from '../../hooks/useShifts';
+import { useActiveTemplateEntries } from '../../hooks/useTemplates';
 import { useWorkplaces } from '../../hooks/useWorkplaces';
 import { ShiftForm } from './ShiftForm';
 
-/** Route parameters: `shiftId` to edit, or the optional `date` and `workplaceId` of a new shift. */
+/** The route parameters are those of `loadShiftDraft`. */
 export function ShiftEditorScreen({ route }) {
   const { t } = useTranslation();
-  const { shiftId, date, workplaceId } = route.params ?? {};
-  const draftQuery = useShiftDraft({ shiftId, date, workplaceId });
+  const draftQuery = useShiftDraft(route.params ?? {});
   const workplacesQuery = useWorkplaces();
-  const title = t(shiftId ? 'shiftEditor.editTitle' : 'shiftEditor.newTitle');
+  const templatesQuery = useActiveTemplateEntries();
+  const title = t(route.params?.shiftId ? 'shiftEditor.editTitle' : 'shiftEditor.newTitle');
 
-  const pendingQuery = findPendingQuery(draftQuery, workplacesQuery);
+  const pendingQuery = findPendingQuery(draftQuery, workplacesQuery, templatesQuery);
   if (pendingQuery) return <PendingScreen title={title} query={pendingQuery} />;
 
-  const { shift } = draftQuery.data;
+  const draft = draftQuery.data;
   const workplaces = workplacesQuery.data;
-  // The first shift has no workplace to copy, and the user may create one from this screen.
-  const initialWorkplaceId = shift?.workplaceId ?? filterActiveWorkplaces(workplaces)[0]?.id;
-  if (!shift || !initialWorkplaceId) {
+  const shift = draft.shift && assignDefaultWorkplace(draft.shift, workplaces);
+  if (!shift?.workplaceId) {
     return (
       <Screen title={title} leftAction={<BackAction />}>
         {shift ? (
@@ -38,9 +38,9 @@ export function ShiftEditorScreen({ route }) {
 
   return (
     <ShiftForm
-      initialShift={{ ...shift, workplaceId: initialWorkplaceId }}
-      isStored={Boolean(shiftId)}
+      draft={{ ...draft, shift }}
       workplaces={workplaces}
+      templates={templatesQuery.data.map(({ template }) => template)}
     />
   );
 }

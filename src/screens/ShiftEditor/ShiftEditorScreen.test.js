@@ -27,7 +27,7 @@ async function openStoredShift() {
 }
 
 describe('saving', () => {
-  it('stores every field', async () => {
+  it('stores the entered date, break, toggles and note', async () => {
     const app = await openNewShift();
 
     await pickValue('Date', '2027-05-01');
@@ -61,6 +61,19 @@ describe('saving', () => {
     await pressButton('Undo');
 
     expect(await listStoredShifts(app)).toEqual([]);
+  });
+
+  it('adds a second shift without replacing the first', async () => {
+    const app = await openNewShift();
+    await pressButton('Save');
+
+    await pressButton('Add shift');
+    await pressButton('Save');
+
+    expect(await listStoredShifts(app)).toMatchObject([
+      { date: '2027-04-06' },
+      { date: '2027-04-07' },
+    ]);
   });
 
   it('keeps the input after a write failure and saves it on Retry', async () => {
@@ -119,11 +132,18 @@ describe('overlaps', () => {
     expect(await listStoredShifts(app)).toHaveLength(1);
   });
 
-  it('warns of an overlap at another workplace and saves it', async () => {
+  it('warns of an overlap at another workplace', async () => {
+    await openOverlappingShift();
+
+    await selectOption('Workplace', 'Cafe');
+
+    expect(screen.getByText(/You can still save/)).toBeOnTheScreen();
+  });
+
+  it('saves an overlap at another workplace', async () => {
     const app = await openOverlappingShift();
 
     await selectOption('Workplace', 'Cafe');
-    expect(screen.getByText(/You can still save/)).toBeOnTheScreen();
     await pressButton('Save');
 
     expect(await listStoredShifts(app)).toHaveLength(2);

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateTimeField';
 import { EditorScreen } from '../../components/form/EditorScreen';
-import { useRecordForm } from '../../components/form/useRecordForm';
+import { setFormValues, useRecordForm } from '../../components/form/useRecordForm';
 import { IconAction } from '../../components/IconAction';
 import {
   BreakField,
@@ -15,17 +16,21 @@ import {
 } from '../../components/shiftForm/presetFormValues';
 import { TwoColumnGrid } from '../../components/TwoColumnGrid';
 import { shiftSchema } from '../../domain/schemas/shift';
+import { resolveTemplateId } from '../../domain/template';
+import { formatDate } from '../../formatters/date';
 import { useDeleteShifts, useSaveShift } from '../../hooks/useShifts';
+import { showSnackbar } from '../../stores/snackbarStore';
 import { EstimateCard, EstimateSummary } from './Estimate';
 import { OverlapNotice } from './OverlapNotice';
+import { PresetChips } from './PresetChips';
+import { ShiftActionsCard } from './ShiftActionsCard';
 import { ShiftOptionsCard } from './ShiftOptionsCard';
 
-function isConflictError(error) {
-  return error?.code === 'shiftConflict';
-}
-
-export function ShiftForm({ initialShift, isStored, workplaces }) {
+/** `draft` is the result of `loadShiftDraft`. */
+export function ShiftForm({ draft, workplaces, templates }) {
   const { t } = useTranslation();
+  const { shift: initialShift, recentShifts, duplicateId } = draft;
+  const [isStored, setIsStored] = useState(duplicateId !== undefined);
   const saveMutation = useSaveShift();
   const deleteMutation = useDeleteShifts();
   const form = useRecordForm({
@@ -34,9 +39,19 @@ export function ShiftForm({ initialShift, isStored, workplaces }) {
     defaultValues: { ...initialShift, ...toPresetFormValues(initialShift) },
   });
 
-  function handleSaveError(error) {
-    if (isConflictError(error))
-      form.setError('start', { message: 'shiftConflict' }, { shouldFocus: true });
+  // `OverlapNotice` explains a conflict.
+  const submitError = saveMutation.error?.code === 'shiftConflict' ? null : saveMutation.error;
+
+  function submitShift(shift) {
+    const templateId = resolveTemplateId(shift, initialShift, templates);
+    saveMutation.mutate({ ...shift, templateId });
+  }
+
+  /** Turns the form into a new shift on `date`, which leaves the stored shift unchanged. */
+  function duplicateShift(date) {
+    setIsStored(false);
+    setFormValues(form, { id: duplicateId, date, isHoliday: false });
+    showSnackbar(t('shiftEditor.duplicated', { date: formatDate(date, t) }));
   }
 
   return (
@@ -53,17 +68,16 @@ export function ShiftForm({ initialShift, isStored, workplaces }) {
         )
       }
       form={form}
-      onSubmit={form.handleSubmit((shift) =>
-        saveMutation.mutate(shift, { onError: handleSaveError }),
-      )}
-      submitError={isConflictError(saveMutation.error) ? null : saveMutation.error}
+      onSubmit={form.handleSubmit(submitShift)}
+      submitError={submitError}
       isComplete={saveMutation.isSuccess || deleteMutation.isSuccess}
       notice={<OverlapNotice workplaces={workplaces} />}
       summary={<EstimateSummary workplaces={workplaces} />}
     >
+      <PresetChips templates={templates} recentShifts={recentShifts} workplaces={workplaces} />
       <Card>
         <WorkplaceField workplaces={workplaces} />
-        <TwoColumnGrid minColumnWidth={140}>
+        <TwoColumnGrid>
           <DateField name="date" label={t('shift.date')} />
           <BreakField />
         </TwoColumnGrid>
@@ -71,6 +85,7 @@ export function ShiftForm({ initialShift, isStored, workplaces }) {
       </Card>
       <ShiftOptionsCard workplaces={workplaces} />
       <EstimateCard workplaces={workplaces} />
+      <ShiftActionsCard onDuplicate={isStored && duplicateShift} />
     </EditorScreen>
   );
 }

@@ -11,10 +11,10 @@ function formatUsage({ shiftCount, templateCount, payslipCount }, t) {
 
 export function DeleteWorkplaceDialog({ workplace, usage, onArchive, onConfirm, onDismiss }) {
   const { t } = useTranslation();
-  const records = formatUsage(usage, t);
-  const offersArchive = records !== '' && !workplace.archived;
+  const usageText = formatUsage(usage, t);
+  const offersArchive = usageText !== '' && !workplace.archived;
   const sentences = [
-    records && t('workplaceEditor.deleteRecords', { records }),
+    usageText && t('workplaceEditor.deleteRecords', { records: usageText }),
     t('common.irreversible'),
     offersArchive && t('workplaceEditor.archiveInstead'),
   ];

@@ -63,9 +63,10 @@ it('does not let an invalid hidden premium block a daily wage', async () => {
   await fillField('Night premium', '999');
 
   await pressControl('radio', 'By the day');
+  await fillField('Daily wage', '9000');
   await pressButton('Save');
 
-  expect(screen.getByText('¥1,200 a day')).toBeOnTheScreen();
+  expect(screen.getByText('¥9,000 a day')).toBeOnTheScreen();
 });
 
 describe('pay schedule', () => {
@@ -97,7 +98,17 @@ describe('pay schedule', () => {
     expect(screen.getByRole('radio', { name: 'Same month' })).toBeDisabled();
   });
 
-  it('asks before regrouping existing shifts', async () => {
+  it('keeps the schedule when regrouping is cancelled', async () => {
+    const { connection } = await openEditor({ shifts: [buildShift()] });
+    await selectOption('Closing day', '15th');
+    await pressButton('Save');
+
+    await pressButton('Cancel');
+
+    expect(await listWorkplaces(connection)).toEqual([buildWorkplace()]);
+  });
+
+  it('changes the schedule when regrouping is confirmed', async () => {
     await openEditor({ shifts: [buildShift()] });
     await selectOption('Closing day', '15th');
     await pressButton('Save');

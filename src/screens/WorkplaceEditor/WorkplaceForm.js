@@ -8,25 +8,26 @@ import { PayScheduleCard } from '../../components/workplaceForm/PayScheduleCard'
 import { PremiumsCard } from '../../components/workplaceForm/PremiumsCard';
 import { useWorkplaceForm } from '../../components/workplaceForm/useWorkplaceForm';
 import { hasEqualPaySchedule } from '../../domain/paySchedule';
-import { useDeleteWorkplace, useSaveWorkplace } from '../../hooks/useWorkplaces';
+import {
+  useArchiveWorkplace,
+  useDeleteWorkplace,
+  useSaveWorkplace,
+} from '../../hooks/useWorkplaces';
 import { RemovalCard } from './RemovalCard';
 
 export function WorkplaceForm({ title, initialWorkplace, usage, isStored }) {
   const { t } = useTranslation();
   const form = useWorkplaceForm(initialWorkplace);
   const saveMutation = useSaveWorkplace();
+  const archiveMutation = useArchiveWorkplace();
   const deleteMutation = useDeleteWorkplace();
   const [unconfirmedRequest, setUnconfirmedRequest] = useState(null);
 
-  /** Saves the form. Archiving and unarchiving also go through here, so no edit is lost. */
-  function submitForm({ archived = initialWorkplace.archived, deletesFutureShifts = false } = {}) {
-    form.handleSubmit((workplace) => {
-      const request = { workplace: { ...workplace, archived }, deletesFutureShifts };
-      const regroupsShifts =
-        usage.shiftCount > 0 && !hasEqualPaySchedule(initialWorkplace, workplace);
-      if (regroupsShifts) setUnconfirmedRequest(request);
-      else saveMutation.mutate(request);
-    })();
+  function submitWorkplace(workplace) {
+    const regroupsShifts =
+      usage.shiftCount > 0 && !hasEqualPaySchedule(initialWorkplace, workplace);
+    if (regroupsShifts) setUnconfirmedRequest({ workplace });
+    else saveMutation.mutate({ workplace });
   }
 
   function confirmSchedule() {
@@ -38,9 +39,9 @@ export function WorkplaceForm({ title, initialWorkplace, usage, isStored }) {
     <EditorScreen
       title={title}
       form={form}
-      onSubmit={submitForm}
+      onSubmit={form.handleSubmit(submitWorkplace)}
       submitError={saveMutation.error}
-      isComplete={saveMutation.isSuccess || deleteMutation.isSuccess}
+      isComplete={saveMutation.isSuccess || archiveMutation.isSuccess || deleteMutation.isSuccess}
     >
       <BasicsCard title={t('workplaceEditor.basics')} />
       <PayScheduleCard title={t('paySchedule.title')} />
@@ -50,8 +51,15 @@ export function WorkplaceForm({ title, initialWorkplace, usage, isStored }) {
         <RemovalCard
           workplace={initialWorkplace}
           usage={usage}
-          onArchive={(deletesFutureShifts) => submitForm({ archived: true, deletesFutureShifts })}
-          onUnarchive={() => submitForm({ archived: false })}
+          onArchive={(deletesFutureShifts) =>
+            archiveMutation.mutate({
+              workplace: { ...initialWorkplace, archived: true },
+              deletesFutureShifts,
+            })
+          }
+          onUnarchive={form.handleSubmit((workplace) =>
+            submitWorkplace({ ...workplace, archived: false }),
+          )}
           onDelete={() => deleteMutation.mutate(initialWorkplace.id)}
         />
       )}

@@ -1,0 +1,8 @@
+import { loadCalendarMonth } from '../services/calendarService';
+import { usePreferences } from './usePreferences';
+import { useScreenQuery } from './useServiceQuery';
+
+export function useCalendarMonth(month) {
+  const { firstDayOfWeek } = usePreferences().settings;
+  return useScreenQuery('calendarMonth', loadCalendarMonth, { month, firstDayOfWeek });
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DeleteAction } from '../../components/DeleteAction';
+import { EditorScreen } from '../../components/form/EditorScreen';
+import { TextField } from '../../components/form/TextField';
+import { useRecordForm } from '../../components/form/useRecordForm';
+import { Notice } from '../../components/Notice';
+import {
+  BreakField,
+  TimeRangeFields,
+  WorkplaceField,
+} from '../../components/shiftForm/PresetFields';
+import {
+  parsePresetFormValues,
+  toPresetFormValues,
+} from '../../components/shiftForm/presetFormValues';
+import { templateSchema } from '../../domain/schemas/template';
+import { formatTemplateDeletion } from '../../formatters/rotation';
+import { useDeleteTemplate, useSaveTemplate } from '../../hooks/useTemplates';
+
+export function TemplateForm({ title, initialTemplate, rotations, isStored, workplaces }) {
+  const { t } = useTranslation();
+  const saveMutation = useSaveTemplate();
+  const deleteMutation = useDeleteTemplate();
+  const form = useRecordForm({
+    schema: templateSchema,
+    toRecord: parsePresetFormValues,
+    defaultValues: { ...initialTemplate, ...toPresetFormValues(initialTemplate) },
+  });
+
+  const deleteAction = (
+    <DeleteAction
+      label={t('template.delete')}
+      name={initialTemplate.name}
+      message={formatTemplateDeletion(initialTemplate.id, rotations, t)}
+      onConfirm={() => deleteMutation.mutate(initialTemplate.id)}
+    />
+  );
+
+  return (
+    <EditorScreen
+      title={title}
+      rightAction={isStored && deleteAction}
+      form={form}
+      onSubmit={form.handleSubmit((template) => saveMutation.mutate(template))}
+      submitError={saveMutation.error}
+      isComplete={saveMutation.isSuccess || deleteMutation.isSuccess}
+    >
+      <Card>
+        <TextField name="name" label={t('template.name')} />
+        <TextField
+          name="calendarLabel"
+          label={t('template.calendarLabel')}
+          helpText={t('template.calendarLabelHelp')}
+        />
+      </Card>
+      <Card>
+        <WorkplaceField workplaces={workplaces} />
+        <TimeRangeFields />
+        <BreakField />
+      </Card>
+      {isStored && <Notice tone="primary" message={t('template.editNotice')} />}
+    </EditorScreen>
+  );
+}
