@@ -16,13 +16,16 @@ export class AppDriver {
     await this.page.getByRole('heading').first().waitFor({ timeout: 60_000 });
   }
 
-  /** Returns the first control whose name starts with `name`, inside the dialog when one is open. */
+  /** Returns the first control whose name is, or else starts with, `name`; in the dialog if one is open. */
   async findControl(name, role = 'button') {
     const dialog = this.page.getByRole('dialog');
     const scope = (await dialog.count()) > 0 ? dialog : this.page;
-    const pattern =
-      name instanceof RegExp ? name : new RegExp(`^${name.replace(/[.*+?()]/g, '\\$&')}`);
-    return scope.getByRole(role, { name: pattern }).first();
+    const exactMatch = scope.getByRole(role, { name, exact: true });
+    if (name instanceof RegExp) return exactMatch.first();
+    const pattern = new RegExp(`^${name.replace(/[.*+?()]/g, '\\$&')}`);
+    const prefixMatch = scope.getByRole(role, { name: pattern }).first();
+    await prefixMatch.waitFor();
+    return (await exactMatch.count()) > 0 ? exactMatch.first() : prefixMatch;
   }
 
   getText(text) {

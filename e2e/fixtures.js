@@ -11,7 +11,8 @@ export const test = baseTest.extend({
     const violations = [];
     page.on('pageerror', (error) => violations.push(error.stack));
     page.on('console', (message) => {
-      if (message.type() === 'error') violations.push(message.text());
+      if (message.type() === 'error')
+        violations.push(`${message.location().url}: ${message.text()}`);
     });
     page.on('request', (request) => {
       const { protocol, origin } = new URL(request.url());
