@@ -15,12 +15,13 @@ async function selectShifts(connection, clauses, parameters) {
   return rows.map(toShift);
 }
 
-/** Returns the shifts that start in the range, in chronological order. */
-export function listShiftsInRange(connection, { startDate, endDate }) {
-  return selectShifts(connection, 'WHERE date BETWEEN ? AND ? ORDER BY date, start', [
-    startDate,
-    endDate,
-  ]);
+/** Returns the shifts that start in the range, at the optional `workplaceId`, in chronological order. */
+export function listShiftsInRange(connection, { startDate, endDate }, workplaceId = null) {
+  return selectShifts(
+    connection,
+    'WHERE date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR workplaceId = ?3) ORDER BY date, start',
+    [startDate, endDate, workplaceId],
+  );
 }
 
 export function listShiftsOnDates(connection, dates) {
@@ -77,6 +78,24 @@ export async function listShiftDates(connection, { workplaceId, startDate, limit
     [workplaceId, startDate, limit],
   );
   return rows.map((row) => row.date);
+}
+
+/** Returns the nearest dates before and after `date` on which a workplace has shifts, or null. */
+export function getAdjacentShiftDates(connection, workplaceId, date) {
+  return connection.getFirstAsync(
+    `SELECT
+       (SELECT MAX(date) FROM shifts WHERE workplaceId = ?1 AND date < ?2) AS previousDate,
+       (SELECT MIN(date) FROM shifts WHERE workplaceId = ?1 AND date > ?2) AS nextDate`,
+    [workplaceId, date],
+  );
+}
+
+export async function countShiftsFromDate(connection, workplaceId, startDate) {
+  const row = await connection.getFirstAsync(
+    'SELECT COUNT(*) AS shiftCount FROM shifts WHERE workplaceId = ? AND date >= ?',
+    [workplaceId, startDate],
+  );
+  return row.shiftCount;
 }
 
 /** Returns the first date, from `startDate`, on which no shift starts. */

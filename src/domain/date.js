@@ -106,3 +106,11 @@ export function listDates({ startDate, endDate }) {
 export function isEnterableDate(date) {
   return date >= MIN_DATE && date <= MAX_DATE;
 }
+
+export function getYearRange(year) {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function hasRangeOverlap(firstRange, secondRange) {
+  return firstRange.startDate <= secondRange.endDate && secondRange.startDate <= firstRange.endDate;
+}

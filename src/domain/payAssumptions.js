@@ -5,7 +5,7 @@ import { toTimeString } from './time';
 
 /**
  * Returns the assumptions that affect the amount of a priced shift; the others are null.
- * - `breakRange`: the `{ start, end }` of the break, when the shift is only partly in the night window.
+ * - `breakRange`: the `{ start, end }` of the break, when it is set or the shift is partly at night.
  * - `overtimeThresholdMin`: when the shift has overtime or overrides the threshold.
  */
 export function getPayAssumptions({ shift, workplace, pay }) {
@@ -14,14 +14,15 @@ export function getPayAssumptions({ shift, workplace, pay }) {
   const isPartlyAtNight = shiftNightMin > 0 && shiftNightMin < getDurationMinutes(shift);
   const breakAffectsPay = shift.breakMin > 0 && terms.nightPercent > 0 && isPartlyAtNight;
   const thresholdAffectsPay =
-    terms.overtimePercent > 0 &&
-    (pay.overtimeMin > 0 || shift.overtimeThresholdOverrideMin !== null);
+    (terms.overtimePercent > 0 && pay.overtimeMin > 0) ||
+    shift.overtimeThresholdOverrideMin !== null;
 
   const { startMin, endMin } = getBreakInterval(shift);
   return {
-    breakRange: breakAffectsPay
-      ? { start: toTimeString(startMin), end: toTimeString(endMin) }
-      : null,
+    breakRange:
+      breakAffectsPay || shift.breakStart
+        ? { start: toTimeString(startMin), end: toTimeString(endMin) }
+        : null,
     overtimeThresholdMin: thresholdAffectsPay ? terms.overtimeThresholdMin : null,
   };
 }

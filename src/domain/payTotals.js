@@ -1,8 +1,9 @@
 import { indexById } from './collections';
 import { calculateShiftPay } from './shiftPay';
 
+export const ALLOWANCE_PARTS = ['nightAmt', 'otAmt', 'holidayAmt', 'flatAllowance', 'transport'];
 /** The `ShiftPay` amounts that add up to `total`, in display order. */
-export const PAY_PARTS = ['base', 'nightAmt', 'otAmt', 'holidayAmt', 'flatAllowance', 'transport'];
+export const PAY_PARTS = ['base', ...ALLOWANCE_PARTS];
 
 const SHIFT_PAY_FIELDS = ['paidMin', 'nightMin', 'overtimeMin', ...PAY_PARTS, 'total'];
 

@@ -1,7 +1,7 @@
 // A statement is one pay period of one workplace: `{ key, workplace, period, pricedShifts, totals }`.
 // A payday is every statement paid on one date: `{ paymentDate, statements, totals }`.
 import { groupBy, sortBy } from './collections';
-import { isDateInRange } from './date';
+import { getBoundingRange, isDateInRange } from './date';
 import { hasRecurringPayday } from './paySchedule';
 import { priceShifts, sumShiftPay } from './payTotals';
 
@@ -35,4 +35,10 @@ export function buildPaydays(workplacePeriods, shifts) {
 export function listPayingWorkplaces(payday) {
   const paidStatements = payday.statements.filter(({ totals }) => totals.shiftCount > 0);
   return [...new Set(paidStatements.map(({ workplace }) => workplace))];
+}
+
+/** Returns the range that covers the `period` of each of `statements`, or null when there is none. */
+export function getWorkRange(statements) {
+  if (statements.length === 0) return null;
+  return getBoundingRange(statements.flatMap(({ period }) => [period.startDate, period.endDate]));
 }

@@ -1,7 +1,6 @@
 import { listShiftDates, listShiftsInRange } from '../database/shiftRepository';
-import { listWorkplaces } from '../database/workplaceRepository';
 import { getBoundingRange } from '../domain/date';
-import { buildPaydays } from '../domain/paydays';
+import { buildPaydays, getWorkRange } from '../domain/paydays';
 import {
   hasRecurringPayday,
   listPeriodsContainingDates,
@@ -19,12 +18,13 @@ export async function readPaydays(connection, workplaces, paymentRange) {
     listPeriodsPaidInRange(workplace, paymentRange).map((period) => ({ workplace, period })),
   );
   if (workplacePeriods.length === 0) return [];
-  const periodBounds = workplacePeriods.flatMap(({ period }) => [period.startDate, period.endDate]);
-  const shifts = await listShiftsInRange(connection, getBoundingRange(periodBounds));
+
+  const shifts = await listShiftsInRange(connection, getWorkRange(workplacePeriods));
   return buildPaydays(workplacePeriods, shifts);
 }
 
-async function readPayday(connection, workplaces, paymentDate) {
+/** Reads the payday on `paymentDate`, or null when no workplace pays on that date. */
+export async function readPayday(connection, workplaces, paymentDate) {
   if (!paymentDate) return null;
   const paymentRange = { startDate: paymentDate, endDate: paymentDate };
   const [payday] = await readPaydays(connection, workplaces, paymentRange);
@@ -68,11 +68,4 @@ export async function readUpcomingPaydays(connection, workplaces, today) {
     nextPayday: await readPayday(connection, workplaces, nextDate),
     followingPayday: await readPayday(connection, workplaces, followingDate),
   };
-}
-
-/** Resolves to the payday on `paymentDate`, or null when no workplace pays on that date. */
-export function loadPayday({ database }, { paymentDate }) {
-  return database.runQuery(async (connection) =>
-    readPayday(connection, await listWorkplaces(connection), paymentDate),
-  );
 }

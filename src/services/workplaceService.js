@@ -1,6 +1,6 @@
 import { deleteRotationsWithoutWorkingDay } from '../database/rotationRepository';
 import { getSettings } from '../database/settingsRepository';
-import { listFutureShifts } from '../database/shiftRepository';
+import { countShiftsFromDate, listFutureShifts } from '../database/shiftRepository';
 import {
   deleteWorkplaceById,
   getWorkplaceUsage,
@@ -46,6 +46,16 @@ export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceI
       });
     const usage = await getWorkplaceUsage(connection, workplace.id, toWallClock(now));
     return { workplace, usage };
+  });
+}
+
+/** Resolves to an object from each of `startDates` to the count of shifts on or after it. */
+export function loadShiftCountsFromDates({ database }, { workplaceId, startDates }) {
+  return database.runQuery(async (connection) => {
+    const shiftCounts = {};
+    for (const startDate of startDates)
+      shiftCounts[startDate] = await countShiftsFromDate(connection, workplaceId, startDate);
+    return shiftCounts;
   });
 }
 

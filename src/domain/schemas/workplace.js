@@ -34,6 +34,10 @@ const rateShape = {
   holidayMultiplier: createDecimalSchema(1, 3, 'multiplier'),
 };
 
+export const RATE_FIELDS = Object.keys(rateShape);
+
+const earlierRateSchema = z.object({ endDate: calendarDateSchema, ...rateShape });
+
 function hasAscendingEndDates(rates) {
   return rates.every((rate, index) => index === 0 || rates[index - 1].endDate < rate.endDate);
 }
@@ -60,13 +64,21 @@ export const workplaceSchema = z
     semiPay2: dayOfMonthSchema,
     paydayAdjustment: z.enum(PAYDAY_ADJUSTMENTS).default('none'),
     dailyPayDelayDays: dailyPayDelaySchema.default(0),
-    rateHistory: z
-      .array(z.object({ endDate: calendarDateSchema, ...rateShape }))
-      .refine(hasAscendingEndDates, 'rateOrder')
-      .default([]),
+    rateHistory: z.array(earlierRateSchema).refine(hasAscendingEndDates, 'rateOrder').default([]),
     archived: z.boolean(),
     createdAt: timestampSchema,
   })
   .refine(hasOrderedClosings, { path: ['semiClosing2'], message: 'closingOrder' });
 
 export const WORKPLACE_FIELDS = Object.keys(workplaceSchema.sourceType().shape);
+
+/** Validates a replacement for `rateHistory[rateIndex]`, which must stay between its neighbours. */
+export function createEarlierRateSchema(rateHistory, rateIndex) {
+  return earlierRateSchema.refine(
+    (editedRate) =>
+      hasAscendingEndDates(
+        rateHistory.map((rate, index) => (index === rateIndex ? editedRate : rate)),
+      ),
+    { path: ['endDate'], message: 'rateOrder' },
+  );
+}
