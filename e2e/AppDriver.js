@@ -19,7 +19,7 @@ export class AppDriver {
   /** Returns the first control whose name is, or else starts with, `name`; in the dialog if one is open. */
   async findControl(name, role = 'button') {
     const dialog = this.page.getByRole('dialog');
-    const scope = (await dialog.count()) > 0 ? dialog : this.page;
+    const scope = (await dialog.count()) > 0 ? dialog.last() : this.page;
     const exactMatch = scope.getByRole(role, { name, exact: true });
     if (name instanceof RegExp) return exactMatch.first();
     const pattern = new RegExp(`^${name.replace(/[.*+?()]/g, '\\$&')}`);

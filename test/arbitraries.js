@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { offsetDate } from '../src/domain/date';
 import { PAY_RULES, PAYDAY_ADJUSTMENTS, WAGE_TYPES } from '../src/domain/schemas/workplace';
+import { planShifts } from '../src/domain/shiftPlan';
 import { MINUTES_PER_DAY, toTimeString } from '../src/domain/time';
 import { buildShift, buildWorkplace } from './builders';
 
@@ -80,4 +81,9 @@ export function createShiftArbitrary(fieldArbitraries) {
   return fc
     .tuple(shiftTimesArbitrary, otherFieldsArbitrary)
     .map(([times, otherFields]) => buildShift({ ...times, ...otherFields }));
+}
+
+export function removeConflicts(candidateShifts) {
+  return planShifts({ candidateShifts, existingShifts: [], conflictPolicy: 'skip' }).changes
+    .upsertedShifts;
 }

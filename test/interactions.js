@@ -51,11 +51,15 @@ export async function selectOption(fieldLabel, optionLabel) {
   await pressControl('radio', optionLabel);
 }
 
-/** Sets a date or time field through the picker stand-in. */
-export async function pickValue(fieldLabel, value) {
-  await pressButton(fieldLabel);
+/** Enters a date or time in the open picker stand-in. */
+export async function confirmPicker(value) {
   fireEvent(screen.getByLabelText(/^(date|time) picker$/), 'change', { target: { value } });
   await pressButton('OK');
+}
+
+export async function pickValue(fieldLabel, value) {
+  await pressButton(fieldLabel);
+  await confirmPicker(value);
 }
 
 /** Emits the native event of a return to the foreground. */

@@ -27,6 +27,8 @@ captureScreen(
   'shift',
   { scenario: 'sample', openScreen },
   {
+    'pay-options': (app) => app.pressControl(/Break counted|休憩は/),
+    '24-hour': (app) => app.pickValue(app.t('shift.endNextDay'), '22:00'),
     conflict: async (app) => {
       await app.pickValue(app.t('shift.date'), '2027-04-12');
       await app.pressKey('common.save');

@@ -3,8 +3,12 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens';
 import { Separator } from './Separator';
 
+export function getSegmentPosition(index, items) {
+  return { isFirst: index === 0, isLast: index === items.length - 1 };
+}
+
 /** One row of a virtualized list. Consecutive segments appear as a single card. */
-export function CardSegment({ isFirst, isLast, children }) {
+export function CardSegment({ isFirst, isLast, style, children }) {
   const { colors } = useTheme();
   return (
     <View
@@ -13,6 +17,7 @@ export function CardSegment({ isFirst, isLast, children }) {
         { backgroundColor: colors.surface },
         isFirst && styles.first,
         isLast && styles.last,
+        style,
       ]}
     >
       {!isFirst && <Separator />}

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 export function ColorBarRow({
   color,
   title,
+  value,
+  valueColor,
   description,
   note,
   style,
@@ -18,7 +20,16 @@ export function ColorBarRow({
     <Touchable style={[styles.row, style]} {...touchableProps}>
       <View style={[styles.bar, { backgroundColor: color }]} />
       <View style={layoutStyles.fill}>
-        <AppText variant="titleSmall">{title}</AppText>
+        <View style={layoutStyles.splitRow}>
+          <AppText variant="titleSmall" style={layoutStyles.shrink}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="titleSmall" color={valueColor} style={layoutStyles.trailing}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
         <SecondaryText>{description}</SecondaryText>
         {note ? (
           <AppText variant="bodySmall" numberOfLines={2}>

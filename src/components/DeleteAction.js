@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppDialog } from './AppDialog';
 import { IconAction } from './IconAction';
 
-/** A header button that confirms the deletion of the record `name` before calling `onConfirm`. */
-export function DeleteAction({ label, name, message, onConfirm }) {
+/** A header button that confirms a deletion before calling `onConfirm`. */
+export function DeleteAction({ label, title, message, onConfirm }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -23,7 +23,7 @@ export function DeleteAction({ label, name, message, onConfirm }) {
       />
       {isConfirming && (
         <AppDialog
-          title={t('common.deleteTitle', { name })}
+          title={title}
           message={message}
           onDismiss={() => setIsConfirming(false)}
           actions={[{ label: t('common.delete'), variant: 'destructive', onPress: confirmDelete }]}

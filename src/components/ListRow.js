@@ -9,7 +9,17 @@ import { Touchable } from './Touchable';
  * An icon row inside a card; with `onPress` it is a button. `accessory` replaces the trailing
  * chevron, and `color` is the theme colour of the icon and the title.
  */
-export function ListRow({ icon, title, description, value, color, accessory, ...touchableProps }) {
+export function ListRow({
+  icon,
+  title,
+  titleVariant = 'bodyLarge',
+  description,
+  value,
+  color,
+  iconColor = color,
+  accessory,
+  ...touchableProps
+}) {
   const Container = touchableProps.onPress ? Touchable : View;
   const defaultAccessory = touchableProps.onPress ? <AppIcon name="chevron-right" /> : null;
 
@@ -19,9 +29,9 @@ export function ListRow({ icon, title, description, value, color, accessory, ...
       style={[layoutStyles.fullCardWidth, styles.row, touchableProps.disabled && styles.disabled]}
       {...touchableProps}
     >
-      {icon && <AppIcon name={icon} color={color} />}
+      {icon && <AppIcon name={icon} color={iconColor} />}
       <View style={layoutStyles.fill}>
-        <AppText variant="bodyLarge" color={color}>
+        <AppText variant={titleVariant} color={color}>
           {title}
         </AppText>
         {description ? <SecondaryText>{description}</SecondaryText> : null}

@@ -20,6 +20,8 @@ export const layoutStyles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  /** Keeps the second child of a `splitRow` at the right edge after it wraps. */
+  trailing: { marginLeft: 'auto' },
   /** Extends a row to the edges of its card, so that press feedback spans the card's width. */
   fullCardWidth: { marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.lg },
   /** Slightly under one seventh, so that rounding cannot wrap the seventh cell of a row. */

@@ -6,3 +6,5 @@ export const FIELD_HEIGHT = 52;
 export const ANIMATION_DURATION_MS = 200;
 /** Caps the system text scale where text cannot wrap: grid cells, tab labels and hero figures. */
 export const MAX_FIXED_FONT_SCALE = 1.2;
+/** The opacity of a bar segment whose amount is still to be paid. */
+export const UNPAID_OPACITY = 0.42;

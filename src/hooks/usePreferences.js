@@ -1,5 +1,8 @@
-import { loadPreferences } from '../services/preferenceService';
+import { useTranslation } from 'react-i18next';
+import { loadPreferences, saveSettings } from '../services/preferenceService';
+import { useServiceMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
+import { showWriteSuccess } from './useUndo';
 
 export function usePreferencesQuery() {
   return useServiceQuery('preferences', loadPreferences);
@@ -8,4 +11,9 @@ export function usePreferencesQuery() {
 /** Returns `{ settings, deviceState }`, which `App` loads before it renders any screen. */
 export function usePreferences() {
   return usePreferencesQuery().data;
+}
+
+export function useSaveSettings() {
+  const { t } = useTranslation();
+  return useServiceMutation(saveSettings, { onSuccess: () => showWriteSuccess(t('common.saved')) });
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   deleteWorkplace,
+  loadShiftCountsFromDates,
   loadWorkplaceDraft,
   loadWorkplaceOverviews,
   loadWorkplaces,
@@ -23,6 +24,13 @@ export function useWorkplaceDraft(workplaceId) {
   return useDraftQuery('workplaceDraft', loadWorkplaceDraft, { workplaceId });
 }
 
+export function useShiftCountsFromDates(workplaceId, startDates) {
+  return useServiceQuery('shiftCountsFromDates', loadShiftCountsFromDates, {
+    workplaceId,
+    startDates,
+  });
+}
+
 export function useSaveWorkplace() {
   const { t } = useTranslation();
   return useServiceMutation(saveWorkplace, {
@@ -43,4 +51,9 @@ export function useDeleteWorkplace() {
   return useActionMutation(deleteWorkplace, {
     onSuccess: () => showWriteSuccess(t('workplaceEditor.deleted')),
   });
+}
+
+export function useDeleteEarlierRate() {
+  const { t } = useTranslation();
+  return useActionMutation(saveWorkplace, { onSuccess: () => showWriteSuccess(t('rate.deleted')) });
 }

@@ -7,11 +7,15 @@ import { layoutStyles } from '../components/layoutStyles';
 import { usePreferences } from '../hooks/usePreferences';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaydayScreen } from '../screens/Payday/PaydayScreen';
+import { PayslipEditorScreen } from '../screens/PayslipEditor/PayslipEditorScreen';
+import { RateEditorScreen } from '../screens/RateEditor/RateEditorScreen';
 import { RotationApplyScreen } from '../screens/RotationApply/RotationApplyScreen';
 import { RotationEditorScreen } from '../screens/RotationEditor/RotationEditorScreen';
 import { ShiftEditorScreen } from '../screens/ShiftEditor/ShiftEditorScreen';
 import { TemplateEditorScreen } from '../screens/TemplateEditor/TemplateEditorScreen';
 import { WorkplaceEditorScreen } from '../screens/WorkplaceEditor/WorkplaceEditorScreen';
+import { YearScreen } from '../screens/Year/YearScreen';
+import { YearSettingsScreen } from '../screens/YearSettings/YearSettingsScreen';
 import { InteractionGuard } from './InteractionGuard';
 import { TabNavigator } from './TabNavigator';
 
@@ -48,6 +52,10 @@ export function RootNavigator() {
               <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
               <Stack.Screen name="RotationEditor" component={RotationEditorScreen} />
               <Stack.Screen name="RotationApply" component={RotationApplyScreen} />
+              <Stack.Screen name="RateEditor" component={RateEditorScreen} />
+              <Stack.Screen name="PayslipEditor" component={PayslipEditorScreen} />
+              <Stack.Screen name="Year" component={YearScreen} />
+              <Stack.Screen name="YearSettings" component={YearSettingsScreen} />
             </>
           ) : (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -7,7 +7,12 @@ import { Touchable } from '../components/Touchable';
 import { MAX_FIXED_FONT_SCALE, RADIUS, SPACING } from '../constants/tokens';
 
 // An inactive tab uses the `-outline` variant of its icon.
-const TAB_ICONS = { Home: 'home', Calendar: 'calendar-month', Work: 'briefcase' };
+const TAB_ICONS = {
+  Home: 'home',
+  Calendar: 'calendar-month',
+  Summary: 'chart-box',
+  Work: 'briefcase',
+};
 
 function Tab({ routeName, isActive, onPress }) {
   const { t } = useTranslation();

@@ -6,12 +6,13 @@ import { isOvernight } from '../../domain/shiftTime';
 import { TimeField } from '../form/DateTimeField';
 import { NumberField } from '../form/NumberField';
 import { SelectField } from '../form/SelectField';
+import { SwitchField } from '../form/SwitchField';
 import { setFormValues } from '../form/useRecordForm';
 import { TwoColumnGrid } from '../TwoColumnGrid';
 import { toPresetFormValues } from './presetFormValues';
 
 /** The fields whose validity depends on the other time fields. */
-export const TIME_DEPENDENT_FIELDS = ['end', 'breakMin', 'breakStart'];
+const TIME_DEPENDENT_FIELDS = ['end', 'breakMin', 'breakStart'];
 
 const EMPLOYER_FIELDS = [
   'workplaceId',
@@ -69,14 +70,25 @@ export function TimeRangeFields() {
   const [start, end, is24HourShift] = useWatch({ name: ['start', 'end', 'is24HourShift'] });
   const endsNextDay = isOvernight({ start, end, is24HourShift: is24HourShift && start === end });
   return (
-    <TwoColumnGrid>
-      <TimeField name="start" dependentFields={TIME_DEPENDENT_FIELDS} label={t('shift.start')} />
-      <TimeField
-        name="end"
-        dependentFields={TIME_DEPENDENT_FIELDS}
-        label={t(endsNextDay ? 'shift.endNextDay' : 'shift.end')}
-        icon={endsNextDay ? 'weather-night' : 'clock-outline'}
-      />
-    </TwoColumnGrid>
+    <>
+      <TwoColumnGrid>
+        <TimeField name="start" dependentFields={TIME_DEPENDENT_FIELDS} label={t('shift.start')} />
+        <TimeField
+          name="end"
+          dependentFields={TIME_DEPENDENT_FIELDS}
+          label={t(endsNextDay ? 'shift.endNextDay' : 'shift.end')}
+          icon={endsNextDay ? 'weather-night' : 'clock-outline'}
+        />
+      </TwoColumnGrid>
+      {start === end && (
+        <SwitchField
+          name="is24HourShift"
+          dependentFields={TIME_DEPENDENT_FIELDS}
+          icon="hours-24"
+          title={t('payOptions.is24HourShift')}
+          description={t('payOptions.is24HourShiftHelp')}
+        />
+      )}
+    </>
   );
 }

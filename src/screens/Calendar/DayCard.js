@@ -58,9 +58,8 @@ export function DayCard({ day }) {
           accessibilityHint={t('shift.openHint')}
           onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
           style={layoutStyles.fullCardWidth}
-        >
-          <AppText variant="titleSmall">{formatYen(pay.total)}</AppText>
-        </ColorBarRow>
+          value={formatYen(pay.total)}
+        />
       ))}
       {payday && (
         <ColorBarRow
@@ -69,11 +68,9 @@ export function DayCard({ day }) {
           description={formatWorkplaceNames(listPayingWorkplaces(payday), t)}
           onPress={() => navigation.navigate('Payday', { paymentDate: date })}
           style={layoutStyles.fullCardWidth}
-        >
-          <AppText variant="titleSmall" color="secondary">
-            {formatYen(payday.totals.total)}
-          </AppText>
-        </ColorBarRow>
+          value={formatYen(payday.totals.total)}
+          valueColor="secondary"
+        />
       )}
       <Separator style={styles.separator} />
       <QuickAddChips date={date} />

@@ -7,18 +7,20 @@ import { formatLongDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
 import { useHideSplash } from '../../hooks/useHideSplash';
 import { useHomeOverview } from '../../hooks/useHomeOverview';
+import { IncomeLimitRow } from './IncomeLimitRow';
 import { NextPaydayCard } from './NextPaydayCard';
 import { ShiftStatusSection } from './ShiftStatusSection';
 import { WeekCard } from './WeekCard';
 
 function HomeContent({ overview }) {
-  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week } = overview;
+  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week, limitWarning } = overview;
   if (!hasWorkplaces) return <NoWorkplaceState />;
   return (
     <ScreenScrollView hasFloatingAction>
       <ShiftStatusSection pricedShifts={nearbyShifts} />
       {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
       <WeekCard week={week} />
+      {limitWarning && <IncomeLimitRow {...limitWarning} />}
     </ScreenScrollView>
   );
 }

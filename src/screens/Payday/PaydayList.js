@@ -1,7 +1,8 @@
-import { CardSegment } from '../../components/CardSegment';
+import { CardSegment, getSegmentPosition } from '../../components/CardSegment';
 import { ScreenList } from '../../components/ScreenList';
 import { spansMultipleMonths } from '../../domain/date';
 import { PaydayHero } from './PaydayHero';
+import { PayslipCard } from './PayslipCard';
 import { ShiftBreakdownRow } from './ShiftBreakdownRow';
 import { StatementCard } from './StatementCard';
 
@@ -12,8 +13,7 @@ function toListItems(statement) {
     key: pricedShift.shift.id,
     pricedShift,
     showsMonth: spansMultipleMonths(period),
-    isFirst: index === 0,
-    isLast: index === pricedShifts.length - 1,
+    ...getSegmentPosition(index, pricedShifts),
   }));
   return [{ type: 'statement', key, statement }, ...shiftItems];
 }
@@ -27,10 +27,15 @@ function renderItem({ item }) {
   );
 }
 
-export function PaydayList({ payday }) {
+export function PaydayList({ payday, payslipEntries }) {
   return (
     <ScreenList
-      header={<PaydayHero payday={payday} />}
+      header={
+        <>
+          <PaydayHero payday={payday} />
+          <PayslipCard payslipEntries={payslipEntries} />
+        </>
+      }
       data={payday.statements.flatMap(toListItems)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

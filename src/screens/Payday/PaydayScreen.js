@@ -8,13 +8,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { formatDate } from '../../formatters/date';
-import { usePayday } from '../../hooks/usePayday';
+import { usePaydayDetail } from '../../hooks/usePayday';
 import { PaydayList } from './PaydayList';
+import { PayslipCard } from './PayslipCard';
 
 export function PaydayScreen({ route }) {
   const { t } = useTranslation();
   const { paymentDate } = route.params;
-  const paydayQuery = usePayday(paymentDate);
+  const paydayQuery = usePaydayDetail(paymentDate);
 
   const footer = (
     <ScreenFooter>
@@ -23,21 +24,25 @@ export function PaydayScreen({ route }) {
       </SecondaryText>
     </ScreenFooter>
   );
-  const emptyState = (
-    <ScreenScrollView>
-      <EmptyState
-        icon="cash-remove"
-        title={t('payday.emptyTitle', { date: formatDate(paymentDate, t) })}
-        message={t('payday.emptyMessage')}
-      />
-    </ScreenScrollView>
-  );
+
+  function renderDetail({ payday, payslipEntries }) {
+    if (payday) return <PaydayList payday={payday} payslipEntries={payslipEntries} />;
+    // A payslip outlives its payday when the shifts are deleted or the pay schedule changes.
+    return (
+      <ScreenScrollView>
+        {payslipEntries.length > 0 && <PayslipCard payslipEntries={payslipEntries} />}
+        <EmptyState
+          icon="cash-remove"
+          title={t('payday.emptyTitle', { date: formatDate(paymentDate, t) })}
+          message={t('payday.emptyMessage')}
+        />
+      </ScreenScrollView>
+    );
+  }
 
   return (
     <Screen title={t('payday.title')} leftAction={<BackAction />} footer={footer}>
-      <QueryContent query={paydayQuery}>
-        {(payday) => (payday ? <PaydayList payday={payday} /> : emptyState)}
-      </QueryContent>
+      <QueryContent query={paydayQuery}>{renderDetail}</QueryContent>
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ValueRow } from '../../components/Amount';
-import { AppText } from '../../components/AppText';
+import { AppText, SecondaryText } from '../../components/AppText';
 import { DatedRow } from '../../components/DatedRow';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Tag } from '../../components/Tag';
 import { isOvernight } from '../../domain/shiftTime';
-import { formatPayBreakdown } from '../../formatters/payBreakdown';
+import { formatPayAssumptions, formatPayBreakdown } from '../../formatters/payBreakdown';
 import { formatTimeRange } from '../../formatters/time';
 import { formatYen } from '../../formatters/yen';
 
@@ -28,7 +28,12 @@ export function ShiftBreakdownRow({ pricedShift, showsMonth }) {
           <AppText variant="titleSmall" style={layoutStyles.shrink}>
             {formatTimeRange(shift, t)}
           </AppText>
-          {isOvernight(shift) && <Tag tone="night" label={t('shift.overnight')} />}
+          {isOvernight(shift) && (
+            <Tag
+              tone="night"
+              label={t(shift.is24HourShift ? 'payOptions.is24HourShift' : 'shift.overnight')}
+            />
+          )}
         </View>
         <AppText variant="titleSmall">{formatYen(pay.total)}</AppText>
       </View>
@@ -42,6 +47,13 @@ export function ShiftBreakdownRow({ pricedShift, showsMonth }) {
           value={amount}
         />
       ))}
+      {formatPayAssumptions(pricedShift, t)
+        .filter(({ fieldName }) => shift[fieldName] !== null)
+        .map(({ fieldName, text }) => (
+          <SecondaryText key={fieldName} variant="caption">
+            {text}
+          </SecondaryText>
+        ))}
     </DatedRow>
   );
 }

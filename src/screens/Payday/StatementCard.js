@@ -32,18 +32,27 @@ export function StatementCard({ statement }) {
               {workplace.name}
             </AppText>
           </View>
-          <AppText variant="titleMedium">{formatYen(totals.total)}</AppText>
+          <AppText variant="titleMedium" style={layoutStyles.trailing}>
+            {formatYen(totals.total)}
+          </AppText>
         </View>
         <SecondaryText>{joinDetails(formatDateRange(period, t), shiftSummary)}</SecondaryText>
       </View>
       <PayBar totals={totals} />
       {hasShifts && <PayPartLegend parts={PAY_PARTS} totals={totals} />}
-      {!workplace.archived && <AddPeriodShiftButton statement={statement} />}
+      {!workplace.archived && (
+        <AddPeriodShiftButton
+          statement={statement}
+          variant={hasShifts ? 'text' : 'tonal'}
+          style={hasShifts && styles.textButton}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
+  textButton: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   aboveShifts: { marginBottom: SPACING.md },
 });

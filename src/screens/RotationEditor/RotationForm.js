@@ -29,7 +29,7 @@ export function RotationForm({ title, initialRotation, isStored, templateEntries
   const deleteAction = (
     <DeleteAction
       label={t('rotation.delete')}
-      name={initialRotation.name}
+      title={t('common.deleteTitle', { name: initialRotation.name })}
       message={t('rotation.deleteMessage')}
       onConfirm={() => deleteMutation.mutate(initialRotation.id)}
     />

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ValueRow } from '../../components/Amount';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Touchable } from '../../components/Touchable';
 import { MAX_FIXED_FONT_SCALE, SPACING } from '../../constants/tokens';
 import { formatPayAssumptions, formatPayBreakdown } from '../../formatters/payBreakdown';
 import { formatDuration } from '../../formatters/time';
 import { formatYen } from '../../formatters/yen';
 import { usePricedShift } from './usePricedShift';
 
-export function EstimateCard({ workplaces }) {
+/** Pressing an assumption calls `onEditField(fieldName)`. */
+export function EstimateCard({ workplaces, onEditField }) {
   const { t } = useTranslation();
   const pricedShift = usePricedShift(workplaces);
   if (!pricedShift) return null;
@@ -20,7 +23,16 @@ export function EstimateCard({ workplaces }) {
         <ValueRow key={part} label={label} detail={formula} value={amount} />
       ))}
       {formatPayAssumptions(pricedShift, t).map(({ fieldName, text }) => (
-        <SecondaryText key={fieldName}>{text}</SecondaryText>
+        <Touchable
+          key={fieldName}
+          onPress={() => onEditField(fieldName)}
+          style={[layoutStyles.fullCardWidth, layoutStyles.row, styles.assumption]}
+        >
+          <SecondaryText style={layoutStyles.fill}>{text}</SecondaryText>
+          <AppText variant="labelLarge" color="primary">
+            {t('common.change')}
+          </AppText>
+        </Touchable>
       ))}
     </Card>
   );
@@ -47,3 +59,7 @@ export function EstimateSummary({ workplaces }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  assumption: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+});

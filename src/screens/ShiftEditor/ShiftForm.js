@@ -31,6 +31,7 @@ export function ShiftForm({ draft, workplaces, templates }) {
   const { t } = useTranslation();
   const { shift: initialShift, recentShifts, duplicateId } = draft;
   const [isStored, setIsStored] = useState(duplicateId !== undefined);
+  const [focusRequest, setFocusRequest] = useState(null);
   const saveMutation = useSaveShift();
   const deleteMutation = useDeleteShifts();
   const form = useRecordForm({
@@ -83,8 +84,11 @@ export function ShiftForm({ draft, workplaces, templates }) {
         </TwoColumnGrid>
         <TimeRangeFields />
       </Card>
-      <ShiftOptionsCard workplaces={workplaces} />
-      <EstimateCard workplaces={workplaces} />
+      <ShiftOptionsCard focusRequest={focusRequest} workplaces={workplaces} />
+      <EstimateCard
+        onEditField={(fieldName) => setFocusRequest({ fieldName })}
+        workplaces={workplaces}
+      />
       <ShiftActionsCard onDuplicate={isStored && duplicateShift} />
     </EditorScreen>
   );

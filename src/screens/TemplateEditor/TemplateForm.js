@@ -1,10 +1,12 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { Card, RowCard } from '../../components/Card';
 import { DeleteAction } from '../../components/DeleteAction';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { TextField } from '../../components/form/TextField';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { Notice } from '../../components/Notice';
+import { MorePayOptions } from '../../components/shiftForm/MorePayOptions';
 import {
   BreakField,
   TimeRangeFields,
@@ -14,9 +16,23 @@ import {
   parsePresetFormValues,
   toPresetFormValues,
 } from '../../components/shiftForm/presetFormValues';
+import { getRate } from '../../domain/rates';
 import { templateSchema } from '../../domain/schemas/template';
+import { isOvernight } from '../../domain/shiftTime';
 import { formatTemplateDeletion } from '../../formatters/rotation';
+import { useToday } from '../../hooks/useClock';
 import { useDeleteTemplate, useSaveTemplate } from '../../hooks/useTemplates';
+
+function PayOptionsCard({ workplaces }) {
+  const today = useToday();
+  const preset = parsePresetFormValues(useWatch());
+  const workplace = workplaces.find(({ id }) => id === preset.workplaceId);
+  return (
+    <RowCard>
+      <MorePayOptions rate={getRate(workplace, today)} isAlwaysOpen={isOvernight(preset)} />
+    </RowCard>
+  );
+}
 
 export function TemplateForm({ title, initialTemplate, rotations, isStored, workplaces }) {
   const { t } = useTranslation();
@@ -31,7 +47,7 @@ export function TemplateForm({ title, initialTemplate, rotations, isStored, work
   const deleteAction = (
     <DeleteAction
       label={t('template.delete')}
-      name={initialTemplate.name}
+      title={t('common.deleteTitle', { name: initialTemplate.name })}
       message={formatTemplateDeletion(initialTemplate.id, rotations, t)}
       onConfirm={() => deleteMutation.mutate(initialTemplate.id)}
     />
@@ -59,6 +75,7 @@ export function TemplateForm({ title, initialTemplate, rotations, isStored, work
         <TimeRangeFields />
         <BreakField />
       </Card>
+      <PayOptionsCard workplaces={workplaces} />
       {isStored && <Notice tone="primary" message={t('template.editNotice')} />}
     </EditorScreen>
   );

@@ -9,8 +9,9 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { Separator } from '../../components/Separator';
 import { Tag } from '../../components/Tag';
 import { MAX_FIXED_FONT_SCALE, SPACING } from '../../constants/tokens';
+import { findUpcomingRate } from '../../domain/rateHistory';
 import { getPremiumPercents, getRate } from '../../domain/rates';
-import { formatDate } from '../../formatters/date';
+import { formatDate, formatMonthDay } from '../../formatters/date';
 import { formatPaySchedule, formatRate } from '../../formatters/workplace';
 import { formatYen } from '../../formatters/yen';
 import { useToday } from '../../hooks/useClock';
@@ -47,6 +48,7 @@ export function WorkplaceCard({ workplace, nextPayday }) {
   const navigation = useNavigation();
   const today = useToday();
   const rate = getRate(workplace, today);
+  const upcomingRate = findUpcomingRate(workplace, today);
   const tags = listTags(workplace, rate, t);
 
   return (
@@ -58,6 +60,14 @@ export function WorkplaceCard({ workplace, nextPayday }) {
         <View style={layoutStyles.fill}>
           <AppText variant="titleMedium">{workplace.name}</AppText>
           <SecondaryText>{formatRate(rate, t)}</SecondaryText>
+          {upcomingRate && (
+            <SecondaryText color="secondary">
+              {t('rate.upcoming', {
+                date: formatMonthDay(upcomingRate.startDate, t, today),
+                rate: formatRate(upcomingRate.rate, t),
+              })}
+            </SecondaryText>
+          )}
         </View>
         <AppIcon name="chevron-right" />
       </View>

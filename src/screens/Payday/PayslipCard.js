@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RowCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { SPACING } from '../../constants/tokens';
+import { formatDateRange } from '../../formatters/date';
+import { formatPayslipDifference } from '../../formatters/payslip';
+import { joinDetails } from '../../formatters/text';
+import { formatYen } from '../../formatters/yen';
+
+function getRowProps({ payslip, workplace, estimate, isStored }, t) {
+  const subject = joinDetails(workplace.name, formatDateRange(payslip, t));
+  if (!isStored)
+    return {
+      icon: 'file-document-plus-outline',
+      color: 'primary',
+      title: t('payslip.add'),
+      description: subject,
+    };
+  return {
+    icon: 'file-document-check-outline',
+    iconColor: 'secondary',
+    title: t('payslip.amount', { amount: formatYen(payslip.totalAmount) }),
+    description: `${formatPayslipDifference(payslip.totalAmount, estimate.total, t)}\n${subject}`,
+  };
+}
+
+export function PayslipCard({ payslipEntries }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowCard style={styles.card}>
+      {payslipEntries.map((entry) => (
+        <ListRow
+          key={entry.payslip.id}
+          titleVariant="titleSmall"
+          onPress={() => navigation.navigate('PayslipEditor', entry)}
+          {...getRowProps(entry, t)}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.md },
+});
