@@ -1,5 +1,7 @@
 import { createI18n } from '../src/i18n';
 
+const LONG_PRESS_MS = 1000;
+
 /** Operates the app through roles and labels, and counts the taps. */
 export class AppDriver {
   tapCount = 0;
@@ -35,6 +37,11 @@ export class AppDriver {
   async pressControl(name, role) {
     this.tapCount += 1;
     await (await this.findControl(name, role)).click();
+  }
+
+  async longPressControl(name) {
+    this.tapCount += 1;
+    await (await this.findControl(name)).click({ delay: LONG_PRESS_MS });
   }
 
   /** Presses the control that is labelled with the translation `key`. */

@@ -67,3 +67,8 @@ export async function enterForeground() {
   act(() => DeviceEventEmitter.emit('appStateDidChange', 'active'));
   await waitForIdle();
 }
+
+export async function pressAndroidBackButton() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await waitForIdle();
+}

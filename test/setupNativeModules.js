@@ -1,7 +1,10 @@
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 2, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 // The preset's AppState mock never emits; `enterForeground` emits through this one.
 AppState.addEventListener.mockImplementation((eventName, listener) =>

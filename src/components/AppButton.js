@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  contained: { backgroundColor: 'primary', textColor: 'onPrimary', padding: SPACING.xl },
+  contained: { backgroundColor: 'primary', textColor: 'onPrimary', padding: 20 },
   tonal: {
     backgroundColor: 'primaryContainer',
     textColor: 'onPrimaryContainer',

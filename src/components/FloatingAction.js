@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FAB, useTheme } from 'react-native-paper';
 import { SPACING } from '../constants/tokens';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 /** The bottom padding that keeps scrolled content visible above the button. */
 export const FLOATING_ACTION_CLEARANCE = 88;
-// On a shorter screen, a labelled button would cover the figures behind it.
-const MIN_HEIGHT_FOR_LABEL = 600;
 
 export function FloatingAction({ label, onPress }) {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LABEL;
+  // On a short screen, a labelled button would cover the figures behind it.
+  const isCompact = useIsShortScreen();
   return (
     <FAB
       icon="plus"

@@ -1,8 +1,6 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE } from '../constants/tokens';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { AppText } from './AppText';
 import { FloatingAction } from './FloatingAction';
 import { layoutStyles } from './layoutStyles';
@@ -22,9 +20,7 @@ export function Screen({
   footer,
   children,
 }) {
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar || footer ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
 
   return (
     <PageBackground>
@@ -37,7 +33,7 @@ export function Screen({
           <View style={[styles.rightAction, { minWidth: actionWidth }]}>{rightAction}</View>
         </View>
       ) : null}
-      <View style={[layoutStyles.fill, { marginBottom: bottomInset }]}>
+      <View style={[layoutStyles.fill, { marginBottom: footer ? 0 : bottomInset }]}>
         {children}
         <View style={styles.overlay}>
           {floatingAction && <FloatingAction {...floatingAction} />}

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/tokens';
+import { useBottomInset } from '../hooks/useBottomInset';
 
 /** A bar at the bottom of a stack screen that stays above the keyboard. */
 export function ScreenFooter({ onLayout, children }) {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View

@@ -4,15 +4,15 @@ import { FadeInView } from './FadeInView';
 import { FLOATING_ACTION_CLEARANCE } from './FloatingAction';
 import { layoutStyles } from './layoutStyles';
 
-/** A scrolling column of cards. `hasFloatingAction` lets the last card scroll above that button. */
-export function ScreenScrollView({ hasFloatingAction = false, children }) {
+/** A scrolling column of cards. `hasBottomClearance` lets the last card scroll above a floating button or snackbar. */
+export function ScreenScrollView({ hasBottomClearance = false, children }) {
   return (
     <ScrollView contentContainerStyle={styles.container}>
       <FadeInView
         style={[
           layoutStyles.listContent,
           styles.content,
-          hasFloatingAction && styles.floatingActionClearance,
+          hasBottomClearance && styles.floatingActionClearance,
         ]}
       >
         {children}

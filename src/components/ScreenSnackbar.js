@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { dismissSnackbar, useSnackbarStore } from '../stores/snackbarStore';
+import { closeSnackbar, useSnackbarStore } from '../stores/snackbarStore';
 
 const DURATION_MS = 4000;
 // Long enough to reach Undo with a screen reader.
@@ -25,8 +25,8 @@ export function ScreenSnackbar() {
       visible
       action={action && { ...action, contentStyle: styles.action }}
       duration={action ? ACTION_DURATION_MS : DURATION_MS}
-      onDismiss={dismissSnackbar}
-      onIconPress={action && dismissSnackbar}
+      onDismiss={closeSnackbar}
+      onIconPress={action && closeSnackbar}
       iconAccessibilityLabel={t('common.dismiss')}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}

@@ -20,7 +20,7 @@ export function SegmentedControl({ options, value, onChange }) {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,

@@ -27,6 +27,6 @@ export const layoutStyles = StyleSheet.create({
   /** Slightly under one seventh, so that rounding cannot wrap the seventh cell of a row. */
   weekColumn: { width: '14.27%' },
   /** A footer's main button beside a summary. */
-  footerButton: { minWidth: '34%', maxWidth: '55%' },
+  footerButton: { minWidth: '34%', maxWidth: '58%' },
   listContent: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -71,7 +71,7 @@ const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX shifts_by_date ON shifts (date, start);
   CREATE INDEX shifts_by_workplace ON shifts (workplaceId, date, start);
-  CREATE INDEX shifts_by_template ON shifts (templateId) WHERE templateId IS NOT NULL;
+  CREATE INDEX shifts_by_template ON shifts (templateId, updatedAt);
   CREATE INDEX shifts_by_update ON shifts (updatedAt);
 
   CREATE TABLE rotations (

@@ -52,14 +52,18 @@ export async function findFirstShiftAfterDate(connection, date) {
   return shift ?? null;
 }
 
-/** Returns up to `limit` shifts of unarchived workplaces, the most recently saved first. */
-export function listRecentlySavedShifts(connection, limit) {
-  return selectShifts(
-    connection,
-    `WHERE workplaceId NOT IN (SELECT id FROM workplaces WHERE archived)
-     ORDER BY updatedAt DESC, rowid DESC LIMIT ?`,
-    [limit],
-  );
+const MOST_RECENTLY_SAVED = `workplaceId NOT IN (SELECT id FROM workplaces WHERE archived)
+  ORDER BY updatedAt DESC, rowid DESC LIMIT ?`;
+
+/** Returns the most recently saved shift of an unarchived workplace, or null. */
+export async function findLastSavedShift(connection) {
+  const [shift] = await selectShifts(connection, `WHERE ${MOST_RECENTLY_SAVED}`, [1]);
+  return shift ?? null;
+}
+
+/** Returns the most recently saved shifts of unarchived workplaces that came from no template. */
+export function listRecentCustomShifts(connection, limit) {
+  return selectShifts(connection, `WHERE templateId IS NULL AND ${MOST_RECENTLY_SAVED}`, [limit]);
 }
 
 export async function findLatestShift(connection, workplaceId) {

@@ -1,7 +1,6 @@
 import { isOvernight } from './shiftTime';
 
-// One character per day: W is the first template, D the first day template, N the first overnight
-// template, and - a day off.
+// One character per day. A letter is a slot that one template fills, and - is a day off.
 const PATTERNS = {
   fourOnTwoOff: 'WWWW--',
   fourOnFourOff: 'WWWW----',
@@ -11,14 +10,27 @@ const PATTERNS = {
 
 export const PATTERN_NAMES = Object.keys(PATTERNS);
 
-/** Returns a rotation's `days` for a pattern, or null when `templates` lacks a kind that it needs. */
-export function fillPattern(patternName, templates) {
-  const templateIds = {
-    W: templates[0]?.id,
-    D: templates.find((template) => !isOvernight(template))?.id,
-    N: templates.find(isOvernight)?.id,
-    '-': null,
-  };
-  const days = [...PATTERNS[patternName]].map((character) => templateIds[character]);
-  return days.includes(undefined) ? null : days;
+function isNightTemplate(template) {
+  return isOvernight(template) || template.start < '04:00';
+}
+
+const SLOT_FILTERS = {
+  W: () => true,
+  D: (template) => !isNightTemplate(template),
+  N: isNightTemplate,
+};
+
+/**
+ * Returns `{ days }` once every slot has a template: the one in `templateIdsBySlot`, or its only
+ * candidate. Otherwise returns the first open `{ slot, candidates }`.
+ */
+export function fillPattern(patternName, templates, templateIdsBySlot) {
+  const characters = [...PATTERNS[patternName]];
+  const templateIds = { '-': null, ...templateIdsBySlot };
+  for (const slot of characters.filter((character) => !(character in templateIds))) {
+    const candidates = templates.filter(SLOT_FILTERS[slot]);
+    if (candidates.length !== 1) return { slot, candidates };
+    templateIds[slot] = candidates[0].id;
+  }
+  return { days: characters.map((character) => templateIds[character]) };
 }

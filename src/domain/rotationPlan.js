@@ -1,5 +1,6 @@
 import { groupBy, indexById } from './collections';
 import { isDateInRange, listDates } from './date';
+import { changePresetWorkplace } from './shift';
 import { planShifts } from './shiftPlan';
 
 /** Returns the other shifts in `range` at the workplaces of `candidateShifts`. */
@@ -32,7 +33,7 @@ export function planRotation(request, { templates, existingShifts, createCandida
   const candidateShifts = rotationDays
     .filter(({ template }) => template)
     .map(({ date, template }) =>
-      createCandidate(date, { ...template, workplaceId: workplaceId ?? template.workplaceId }),
+      createCandidate(date, changePresetWorkplace(template, workplaceId ?? template.workplaceId)),
     );
 
   const { entries, changes } = planShifts({ candidateShifts, existingShifts, conflictPolicy });

@@ -21,8 +21,8 @@ function getMaxDayCount(days) {
 
 /**
  * Returns `{ range }` for applying `rotation` from `startDate`, or `{ errorCode }`. `lengthMode`
- * selects `cycleCount` or `endDate` as the limit. With `tooManyShifts`, `lastEndDate` is the last
- * end date that fits. The cost does not depend on the length.
+ * selects `cycleCount` or `endDate` as the limit. With `tooManyShifts`, `lastEndDate` and
+ * `maxCycleCount` are the largest values that fit. The cost does not depend on the length.
  */
 export function resolveRotationRange(rotation, { startDate, lengthMode, cycleCount, endDate }) {
   const usesCycles = lengthMode === 'cycleCount';
@@ -35,7 +35,11 @@ export function resolveRotationRange(rotation, { startDate, lengthMode, cycleCou
     : countDaysBetween(startDate, endDate) + 1;
   const maxDayCount = getMaxDayCount(rotation.days);
   if (dayCount > maxDayCount) {
-    return { errorCode: 'tooManyShifts', lastEndDate: offsetDate(startDate, maxDayCount - 1) };
+    return {
+      errorCode: 'tooManyShifts',
+      lastEndDate: offsetDate(startDate, maxDayCount - 1),
+      maxCycleCount: Math.floor(maxDayCount / rotation.days.length),
+    };
   }
 
   const range = { startDate, endDate: offsetDate(startDate, dayCount - 1) };

@@ -25,6 +25,7 @@ describe('resolveRotationRange', () => {
     expect(resolveEndDate('2028-08-31')).toEqual({
       errorCode: 'tooManyShifts',
       lastEndDate: '2028-08-30',
+      maxCycleCount: 122,
     });
   });
 

@@ -1,6 +1,13 @@
 import { pickFields } from './collections';
 import { SHIFT_PRESET_FIELDS } from './schemas/shift';
 
+/** Amounts agreed with one employer. They are reset when a preset moves to another workplace. */
+const DEFAULT_EMPLOYER_TERMS = {
+  flatAllowance: 0,
+  wageOverride: null,
+  overtimeThresholdOverrideMin: null,
+};
+
 /** Returns the preset that is offered before any shift has been saved. */
 export function createDefaultPreset(workplaceId) {
   return {
@@ -10,9 +17,7 @@ export function createDefaultPreset(workplaceId) {
     breakMin: 60,
     breakStart: null,
     is24HourShift: false,
-    flatAllowance: 0,
-    wageOverride: null,
-    overtimeThresholdOverrideMin: null,
+    ...DEFAULT_EMPLOYER_TERMS,
   };
 }
 
@@ -28,4 +33,10 @@ export function createShift({ id, date, preset, templateId, updatedAt }) {
     templateId,
     updatedAt,
   };
+}
+
+export function changePresetWorkplace(preset, workplaceId) {
+  return workplaceId === preset.workplaceId
+    ? preset
+    : { ...preset, ...DEFAULT_EMPLOYER_TERMS, workplaceId };
 }

@@ -1,5 +1,6 @@
 import { hasEqualFields, indexById } from './collections';
 import { SHIFT_PRESET_FIELDS } from './schemas/shift';
+import { calendarLabelSchema } from './schemas/template';
 
 const RECENT_PRESET_LIMIT = 3;
 const RECENT_PRESET_FIELDS = ['workplaceId', 'start', 'end'];
@@ -46,4 +47,10 @@ export function resolveTemplateId(shift, initialShift, templates) {
   if (shift.templateId && hasEqualFields(shift, linkSource, ['workplaceId', 'start']))
     return shift.templateId;
   return templates.find((template) => hasEqualPreset(template, shift))?.id ?? null;
+}
+
+/** Returns the first word of `name` if it fits a calendar label, else `''`. */
+export function suggestCalendarLabel(name) {
+  const [firstWord] = name.trim().split(/\s/);
+  return calendarLabelSchema.safeParse(firstWord).data ?? '';
 }

@@ -20,3 +20,9 @@ export function formatDayDescription({ date, pricedShifts, overnightEnd, payday 
     .filter(Boolean)
     .join(t('common.listSeparator'));
 }
+
+/** `–07:00`. Japanese calls the day 明け when the shift lasted into the morning. */
+export function formatOvernightEndLabel(endTime, t) {
+  if (t('common.languageCode') === 'ja' && endTime >= '04:00') return t('calendar.morningAfter');
+  return t('time.range', { start: '', end: formatTime(endTime, t) });
+}

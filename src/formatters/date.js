@@ -46,6 +46,13 @@ export function formatDate(date, t, today) {
   });
 }
 
+/** `Tue, Apr 6`, or `Apr 6, 2028` in another year; either fits a half-width field. */
+export function formatFieldDate(date, t, today) {
+  return isInOtherYear(date, today)
+    ? t('date.compact', { date: getDateParts(date, t) })
+    : formatDate(date, t);
+}
+
 /** `Tuesday, April 6` */
 export function formatLongDate(date, t) {
   const { month, day } = splitDate(date);
@@ -56,7 +63,7 @@ export function formatLongDate(date, t) {
   });
 }
 
-function getRangeBound(date, t) {
+function getDateParts(date, t) {
   const { year, month, day } = splitDate(date);
   return { year, month, day, monthName: formatMonthName(month, t) };
 }
@@ -64,7 +71,7 @@ function getRangeBound(date, t) {
 /** `Mar 1–31`, `Feb 16–Mar 15`, or the date alone for a one-day range. */
 export function formatDateRange({ startDate, endDate }, t, today) {
   if (startDate === endDate) return formatMonthDay(startDate, t, today);
-  const bounds = { start: getRangeBound(startDate, t), end: getRangeBound(endDate, t) };
+  const bounds = { start: getDateParts(startDate, t), end: getDateParts(endDate, t) };
   if (today !== undefined && bounds.start.year !== bounds.end.year) {
     return t('date.rangeAcrossYears', bounds);
   }

@@ -1,24 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { formatPlanOutcome } from '../formatters/shiftPlan';
 import { applyRotation, applyTemplate, loadRotationPreview } from '../services/planningService';
+import { deselectDates, focusDate } from '../stores/calendarStore';
+import { showSnackbar } from '../stores/snackbarStore';
 import { useActionMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
 import { useOfferUndo } from './useUndo';
 
-function usePlanMutation(applyPlan) {
+/** When conflicts block every shift, the snackbar offers to replace the existing ones. */
+export function useApplyTemplate() {
   const { t } = useTranslation();
   const offerUndo = useOfferUndo();
-  return useActionMutation(applyPlan, {
-    onSuccess: (plan) => offerUndo(formatPlanOutcome(plan, t), plan.inverseChanges),
+  const mutation = useActionMutation(applyTemplate, {
+    onSuccess: (plan, request) => {
+      if (plan.isUnchanged) {
+        showSnackbar(formatPlanOutcome(plan, t), {
+          label: t('plan.replace'),
+          onPress: () => mutation.mutate({ ...request, conflictPolicy: 'overwrite' }),
+        });
+        return;
+      }
+      deselectDates(request.dates);
+      offerUndo(formatPlanOutcome(plan, t), plan.inverseChanges);
+    },
   });
-}
-
-export function useApplyTemplate() {
-  return usePlanMutation(applyTemplate);
+  return mutation;
 }
 
 export function useApplyRotation() {
-  return usePlanMutation(applyRotation);
+  const { t } = useTranslation();
+  const offerUndo = useOfferUndo();
+  return useActionMutation(applyRotation, {
+    onSuccess: (plan, { range }) => {
+      focusDate(range.startDate);
+      offerUndo(formatPlanOutcome(plan, t), plan.inverseChanges);
+    },
+  });
 }
 
 /** Loads nothing while `request.range` is undefined. */
@@ -27,6 +44,5 @@ export function useRotationPreview(request) {
     enabled: request.range !== undefined,
     // Reloading after the commit would show every new shift in conflict with itself.
     staleTime: 'static',
-    gcTime: 0,
   });
 }

@@ -7,6 +7,7 @@ import {
   loadShiftDraft,
   saveShift,
 } from '../services/shiftService';
+import { deselectDates } from '../stores/calendarStore';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useServiceQuery } from './useServiceQuery';
 import { useOfferUndo } from './useUndo';
@@ -28,11 +29,12 @@ export function useSaveShift() {
   });
 }
 
-function useDeletionMutation(deleteData) {
+function useDeletionMutation(deleteData, onDeleted) {
   const { t } = useTranslation();
   const offerUndo = useOfferUndo();
   return useActionMutation(deleteData, {
-    onSuccess: ({ changes, inverseChanges }) => {
+    onSuccess: ({ changes, inverseChanges }, input) => {
+      onDeleted?.(input);
       const count = changes.deletedShifts.length;
       offerUndo(
         count === 0 ? t('shift.nothingToDelete') : t('shift.deleted', { count }),
@@ -47,5 +49,5 @@ export function useDeleteShifts() {
 }
 
 export function useDeleteShiftsOnDates() {
-  return useDeletionMutation(deleteShiftsOnDates);
+  return useDeletionMutation(deleteShiftsOnDates, deselectDates);
 }

@@ -30,8 +30,8 @@ export function useSaveTemplate() {
   });
 }
 
-export function useReorderTemplates() {
-  return useActionMutation(reorderTemplates);
+export function useReorderTemplates(onSettled) {
+  return useActionMutation(reorderTemplates, { onSettled });
 }
 
 export function useDeleteTemplate() {

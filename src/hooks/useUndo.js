@@ -21,6 +21,7 @@ export function useOfferUndo(undoLabel) {
     const { upsertedShifts, deletedShifts } = inverseChanges;
     const undoAction = {
       label: undoLabel ?? t('common.undo'),
+      isUndo: true,
       onPress: () => undoMutation.mutate(inverseChanges),
     };
     if (upsertedShifts.length + deletedShifts.length > 0) showWriteSuccess(message, undoAction);

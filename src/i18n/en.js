@@ -77,6 +77,7 @@ export const en = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     year: '{{year}}',
+    compact: '{{date.monthName}} {{date.day}}, {{date.year}}',
   },
   time: {
     pattern: 'HH:mm',
@@ -132,7 +133,8 @@ export const en = {
     rotationLength: 'A rotation can have up to 60 days.',
     cycleCount: 'Enter a whole number of cycles, 1 or more.',
     dateOrder: 'Choose an end date on or after the start date.',
-    tooManyShifts: 'You can add up to 366 shifts at once. End by {{date}}.',
+    tooManyShifts:
+      'You can add up to 366 shifts at once: {{maxCycleCount}} cycles, or until {{date}}.',
     income: 'Enter whole yen from ¥0 to ¥99,999,999.',
     transportAboveTotal: 'Enter no more than the total.',
     rateOrder: 'Choose a date after the previous rate ends and before the next one does.',
@@ -196,7 +198,7 @@ export const en = {
     loadPresetHint: 'Fills in this workplace and these times',
     duplicate: 'Duplicate',
     duplicateDate: 'Date of the copy',
-    duplicated: 'This is now a copy for {{date}}. Save to add it.',
+    duplicated: 'Now editing a copy for {{date}}. The original stays as it was saved.',
     saveAsTemplate: 'Save as template',
   },
   home: {
@@ -380,6 +382,7 @@ export const en = {
     overlapsOtherJob_one: '{{count}} overlaps another job',
     overlapsOtherJob_other: '{{count}} overlap another job',
     notAdded: 'Not added: it overlaps your {{times}} shift',
+    replace: 'Replace',
   },
   calendar: {
     select: 'Select',
@@ -393,7 +396,7 @@ export const en = {
     pickTemplate: 'Tap a template to fill them',
     noShifts: 'No shifts',
     overnightEnd: 'Overnight shift ends at {{time}}',
-    overnightEndWord: '',
+    morningAfter: 'Morning after',
   },
   template: {
     listTitle: 'Templates',
@@ -450,6 +453,11 @@ export const en = {
     deleted: 'Rotation deleted',
     delete: 'Delete rotation',
     deleteMessage: 'Shifts you already added from it stay.',
+    slots: {
+      W: 'Which shift do you work?',
+      D: 'Which is your day shift?',
+      N: 'Which is your night shift?',
+    },
   },
   rotationApply: {
     title: 'Apply rotation',
@@ -492,6 +500,7 @@ export const en = {
     addShifts_other: 'Add {{count}} shifts',
     nothingToAdd: 'Nothing to add',
     cycleCountInput: 'Number of cycles',
+    monthsShort: '{{monthCount}} mo',
   },
   payOptions: {
     title: 'More pay options',
@@ -505,7 +514,7 @@ export const en = {
       daily: 'This day’s wage',
     },
     wageOverrideHelp: 'Leave empty for the usual {{wage}}.',
-    overtimeThresholdHelp: 'For long shifts that are your regular hours.',
+    overtimeThresholdHelp: 'For long shifts that are your regular hours. Empty means {{duration}}.',
     is24HourShift: '24-hour shift',
     is24HourShiftHelp: 'Ends at the same time the next day',
   },
@@ -599,5 +608,8 @@ export const en = {
     includesTransportHelp: 'Turn on if your limit includes it',
     otherIncome: 'Amount for {{year}}',
     otherIncomeHelp: 'Such as pay from before you started using Shimebi, before deductions.',
+  },
+  work: {
+    title: 'Work',
   },
 };

@@ -15,14 +15,14 @@ function createCandidateFactory({ clock, generateId }) {
     createShift({ id: generateId(), date, preset: template, templateId: template.id, updatedAt });
 }
 
-/** Adds a shift on each of `dates`, skipping conflicts. Resolves to the plan and `inverseChanges`. */
-export function applyTemplate(serviceContext, { template, dates }) {
+/** Adds a shift on each of `dates`. Resolves to the plan and `inverseChanges`. */
+export function applyTemplate(serviceContext, { template, dates, conflictPolicy = 'skip' }) {
   const createCandidate = createCandidateFactory(serviceContext);
   return runShiftTransaction(serviceContext, async (connection) =>
     planShifts({
       candidateShifts: [...dates].sort().map((date) => createCandidate(date, template)),
       existingShifts: await listShiftsInRange(connection, getOverlapSearchRange(dates)),
-      conflictPolicy: 'skip',
+      conflictPolicy,
     }),
   );
 }

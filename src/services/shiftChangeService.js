@@ -43,13 +43,19 @@ async function writeShiftChanges(connection, { upsertedShifts, deletedShifts }) 
 
 /**
  * The one transaction that changes shifts. `prepareChanges(connection)` resolves to an object with
- * `changes`; the result is that object plus `inverseChanges`, which undo them.
+ * `changes`; the result is that object plus `inverseChanges`, which undo them, and `isUnchanged`.
  * Rejects with `shiftConflict` when two shifts of one workplace would overlap.
  */
 export function runShiftTransaction({ database }, prepareChanges) {
   return database.runTransaction(async (connection) => {
     const plan = await prepareChanges(connection);
-    return { ...plan, inverseChanges: await writeShiftChanges(connection, plan.changes) };
+    const inverseChanges = await writeShiftChanges(connection, plan.changes);
+    const { upsertedShifts, deletedShifts } = plan.changes;
+    return {
+      isUnchanged: upsertedShifts.length + deletedShifts.length === 0,
+      ...plan,
+      inverseChanges,
+    };
   });
 }
 

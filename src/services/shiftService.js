@@ -1,7 +1,8 @@
 import {
   findFirstDateWithoutShift,
+  findLastSavedShift,
   findLatestShift,
-  listRecentlySavedShifts,
+  listRecentCustomShifts,
   listShiftsByIds,
   listShiftsInRange,
   listShiftsOnDates,
@@ -31,7 +32,7 @@ export function loadShiftDraft(
 ) {
   const now = clock.now();
   return database.runQuery(async (connection) => {
-    const recentShifts = await listRecentlySavedShifts(connection, RECENT_SHIFT_LIMIT);
+    const recentShifts = await listRecentCustomShifts(connection, RECENT_SHIFT_LIMIT);
     if (shiftId) {
       const [storedShift = null] = await listShiftsByIds(connection, [shiftId]);
       return { shift: storedShift, recentShifts, duplicateId: generateId() };
@@ -39,7 +40,7 @@ export function loadShiftDraft(
 
     const lastShift = workplaceId
       ? await findLatestShift(connection, workplaceId)
-      : recentShifts[0];
+      : await findLastSavedShift(connection);
     const searchRange = dateRange ?? { startDate: toDateString(now), endDate: MAX_DATE };
     const shift = createShift({
       id: generateId(),

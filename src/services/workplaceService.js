@@ -67,7 +67,7 @@ export function saveWorkplace(serviceContext, { workplace, deletesFutureShifts }
     const deletedShifts = deletesFutureShifts
       ? await listFutureShifts(connection, workplace.id, now)
       : [];
-    return { changes: { upsertedShifts: [], deletedShifts } };
+    return { changes: { upsertedShifts: [], deletedShifts }, isUnchanged: false };
   });
 }
 

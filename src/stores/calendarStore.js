@@ -13,8 +13,7 @@ export function focusDate(focusedDate) {
     useCalendarStore.setState({ focusedDate });
 }
 
-/** Enters multi-select mode with nothing selected. */
-export function clearSelectedDates() {
+export function enterMultiSelect() {
   useCalendarStore.setState({ selectedDates: [] });
 }
 
@@ -26,6 +25,12 @@ export function toggleSelectedDate(date) {
     ? dates.filter((otherDate) => otherDate !== date)
     : [...dates, date];
   useCalendarStore.setState({ selectedDates });
+}
+
+export function deselectDates(dates) {
+  useCalendarStore.setState(({ selectedDates }) => ({
+    selectedDates: selectedDates && selectedDates.filter((date) => !dates.includes(date)),
+  }));
 }
 
 export function exitMultiSelect() {

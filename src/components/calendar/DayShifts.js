@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
 import { isOvernight } from '../../domain/shiftTime';
+import { formatOvernightEndLabel } from '../../formatters/calendarDay';
 import { formatTime } from '../../formatters/time';
 import { SecondaryText } from '../AppText';
 import { ColorDot } from '../ColorDot';
@@ -23,7 +24,6 @@ export function DayShifts({ day, isCondensed }) {
       </View>
     );
   }
-  // Japanese has a word for this day (明け); English shows the end time instead.
   if (pricedShifts.length === 0 && overnightEnd) {
     return (
       <SecondaryText
@@ -33,7 +33,7 @@ export function DayShifts({ day, isCondensed }) {
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.overnightEnd}
       >
-        {t('calendar.overnightEndWord') || `–${overnightEnd}`}
+        {formatOvernightEndLabel(overnightEnd, t)}
       </SecondaryText>
     );
   }

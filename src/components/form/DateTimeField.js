@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { formatDate } from '../../formatters/date';
+import { formatFieldDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
 import { DateTimeDialog } from '../DateTimeDialog';
 import { PickerInput } from './PickerInput';
@@ -35,7 +35,7 @@ export function DateInput({ value, ...inputProps }) {
       mode="date"
       icon={width >= MIN_WIDTH_FOR_DATE_ICON && 'calendar'}
       value={value}
-      text={formatDate(value, t, today)}
+      text={formatFieldDate(value, t, today)}
       {...inputProps}
     />
   );

@@ -9,7 +9,7 @@ import { useFormField } from './useFormField';
 const UNITS = ['hours', 'minutes'];
 
 /** A field that holds `{ hours, minutes }` as typed; `parseDurationInput` converts it. */
-export function DurationField({ name, label, helpText, placeholders = {} }) {
+export function DurationField({ name, label, helpText }) {
   const { t } = useTranslation();
   const { value, onChange, onBlur, errorMessage, containerRef } = useFormField(name);
   return (
@@ -21,7 +21,8 @@ export function DurationField({ name, label, helpText, placeholders = {} }) {
             key={unit}
             aria-label={`${label} (${t(`time.units.${unit}`)})`}
             unit={t(`time.units.${unit}`)}
-            placeholder={placeholders[unit]}
+            // Paper hides the unit of an empty input.
+            placeholder={t(`time.units.${unit}`)}
             value={value[unit]}
             error={Boolean(errorMessage)}
             onChange={(text) => onChange({ ...value, [unit]: text })}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { dismissSnackbar } from '../../stores/snackbarStore';
+import { clearSnackbars } from '../../stores/snackbarStore';
 import { AppDialog } from '../AppDialog';
 import { BackAction } from '../BackAction';
 import { FormScreen } from './FormScreen';
@@ -15,7 +15,7 @@ export function EditorScreen({ form, isComplete, onSubmit, children, ...formScre
   const [blockedAction, setBlockedAction] = useState(null);
 
   // An Undo from the previous screen could change the record that this form has just loaded.
-  useEffect(() => dismissSnackbar(), []);
+  useEffect(() => clearSnackbars(), []);
 
   usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
   // Navigates from an effect, after the render in which `usePreventRemove` stops blocking.

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/tokens';
-import { toDurationInput } from '../../domain/numberInput';
+import { formatDuration } from '../../formatters/time';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { FadeInView } from '../FadeInView';
@@ -75,12 +75,10 @@ export function MorePayOptions({
           <DurationField
             name="overtimeThresholdOverrideMin"
             label={t('workplace.overtimeThreshold')}
-            placeholders={
-              preset.overtimeThresholdOverrideMin === null
-                ? toDurationInput(rate.overtimeThresholdMin)
-                : {}
-            }
-            helpText={t('payOptions.overtimeThresholdHelp')}
+
+            helpText={t('payOptions.overtimeThresholdHelp', {
+              duration: formatDuration(rate.overtimeThresholdMin, t),
+            })}
           />
         </FadeInView>
       )}

@@ -1,7 +1,6 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { pickFields } from '../../domain/collections';
-import { createDefaultPreset } from '../../domain/shift';
+import { changePresetWorkplace } from '../../domain/shift';
 import { isOvernight } from '../../domain/shiftTime';
 import { TimeField } from '../form/DateTimeField';
 import { NumberField } from '../form/NumberField';
@@ -13,13 +12,6 @@ import { toPresetFormValues } from './presetFormValues';
 
 /** The fields whose validity depends on the other time fields. */
 const TIME_DEPENDENT_FIELDS = ['end', 'breakMin', 'breakStart'];
-
-const EMPLOYER_FIELDS = [
-  'workplaceId',
-  'flatAllowance',
-  'wageOverride',
-  'overtimeThresholdOverrideMin',
-];
 
 export function toWorkplaceOption({ id, name, color }) {
   return { value: id, label: name, color };
@@ -34,13 +26,13 @@ export function WorkplaceField({ workplaces }) {
     .filter(({ id, archived }) => !archived || id === defaultValues.workplaceId)
     .map(toWorkplaceOption);
 
-  // An amount agreed with one employer does not apply at another.
   function changeWorkplace(workplaceId) {
     if (workplaceId === form.getValues('workplaceId')) return;
-    setFormValues(
-      form,
-      pickFields(toPresetFormValues(createDefaultPreset(workplaceId)), EMPLOYER_FIELDS),
+    // The break keeps its text, which may not be a number yet.
+    const { breakMin, ...values } = toPresetFormValues(
+      changePresetWorkplace(form.getValues(), workplaceId),
     );
+    setFormValues(form, values);
   }
 
   return (

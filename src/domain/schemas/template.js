@@ -2,11 +2,13 @@ import { z } from 'zod/v3';
 import { createTextSchema, idSchema, nameSchema } from './fields';
 import { shiftPresetShape, validatePresetTimes } from './shift';
 
+export const calendarLabelSchema = createTextSchema(0, 5, 'calendarLabel');
+
 export const templateSchema = z
   .object({
     id: idSchema,
     name: nameSchema,
-    calendarLabel: createTextSchema(0, 5, 'calendarLabel').default(''),
+    calendarLabel: calendarLabelSchema.default(''),
     ...shiftPresetShape,
     sortOrder: z.number().int().safe(),
   })

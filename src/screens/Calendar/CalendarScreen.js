@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getMonth } from '../../domain/date';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCalendarMonth } from '../../hooks/useCalendarMonth';
 import { useToday } from '../../hooks/useClock';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { exitMultiSelect, useCalendarStore } from '../../stores/calendarStore';
 import { DayCard } from './DayCard';
 import { MonthCard } from './MonthCard';
+import { QuickAddChips } from './QuickAddChips';
 import { TemplatePickerCard } from './TemplatePickerCard';
 import { useCalendarHeader } from './useCalendarHeader';
 
@@ -22,23 +25,36 @@ export function CalendarScreen() {
 
   // The previous month stays on screen while another loads, and so must its day.
   const [displayedDate, setDisplayedDate] = useState(focusedDate);
-  if (!monthQuery.isPlaceholderData && displayedDate !== focusedDate) setDisplayedDate(focusedDate);
+  const hasFocusedMonth = monthQuery.isSuccess && !monthQuery.isPlaceholderData;
+  if (hasFocusedMonth && displayedDate !== focusedDate) setDisplayedDate(focusedDate);
+
+  // The grid fills a short screen, so the templates are pinned under it.
+  const pinsTemplates = useIsShortScreen();
+  const footer = (
+    <ScreenFooter>
+      <QuickAddChips dates={selectedDates ?? [focusedDate]} />
+    </ScreenFooter>
+  );
 
   return (
-    <Screen {...headerProps}>
+    <Screen {...headerProps} footer={pinsTemplates && footer}>
       <QueryContent query={monthQuery}>
         {(calendarMonth) => (
-          <ScreenScrollView hasFloatingAction>
+          <ScreenScrollView hasBottomClearance>
             <MonthCard
               calendarMonth={calendarMonth}
               today={today}
               focusedDate={focusedDate}
               selectedDates={selectedDates}
             />
-            {selectedDates ? (
+            {!selectedDates && (
+              <DayCard
+                day={calendarMonth.days.find(({ date }) => date === displayedDate)}
+                showsQuickAdd={!pinsTemplates}
+              />
+            )}
+            {selectedDates && !pinsTemplates && (
               <TemplatePickerCard selectedDates={selectedDates} />
-            ) : (
-              <DayCard day={calendarMonth.days.find(({ date }) => date === displayedDate)} />
             )}
           </ScreenScrollView>
         )}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildSampleBackup } from '../../../dev/data/sampleBackup';
 import { buildShift, buildTemplate } from '../../../test/builders';
 import {
@@ -6,6 +7,7 @@ import {
   getButton,
   longPressButton,
   openTab,
+  pressAndroidBackButton,
   pressButton,
   pressControl,
 } from '../../../test/interactions';
@@ -105,6 +107,28 @@ describe('the day list', () => {
     expect(await listStoredShifts(app)).toMatchObject([{ date: '2027-04-06', start: '09:00' }]);
   });
 
+  it('replaces a blocking shift on request', async () => {
+    const app = await openCalendar({
+      shifts: [buildShift({ date: '2027-04-06', start: '12:00' })],
+    });
+    await pressButton('Add Day');
+
+    await pressButton('Replace');
+
+    expect(await listStoredShifts(app)).toMatchObject([{ start: '09:00' }]);
+  });
+
+  it('keeps Undo available after a tap that changes nothing', async () => {
+    const app = await openCalendar();
+    await pressButton('Add Day');
+    await pressButton('Add Day');
+
+    await pressButton('Dismiss');
+    await pressButton('Undo');
+
+    expect(await listStoredShifts(app)).toEqual([]);
+  });
+
   it('names the shift that blocks a template', async () => {
     await openCalendar({ shifts: [buildShift({ date: '2027-04-06', start: '12:00' })] });
 
@@ -128,6 +152,15 @@ describe('multi-select', () => {
     await pressButton('Next month');
 
     expect(screen.getByText('2 days selected')).toBeOnTheScreen();
+  });
+
+  it('ends through Android’s back button, or the close button on iOS', async () => {
+    await selectTwoDays();
+
+    if (Platform.OS === 'android') await pressAndroidBackButton();
+    else await pressButton('Stop selecting');
+
+    expect(screen.getByRole('heading', { name: 'Calendar' })).toBeOnTheScreen();
   });
 
   it('counts skipped conflicts', async () => {

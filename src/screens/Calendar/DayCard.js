@@ -18,7 +18,7 @@ import { formatWorkplaceNames } from '../../formatters/workplace';
 import { formatYen } from '../../formatters/yen';
 import { QuickAddChips } from './QuickAddChips';
 
-export function DayCard({ day }) {
+export function DayCard({ day, showsQuickAdd }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -72,8 +72,12 @@ export function DayCard({ day }) {
           valueColor="secondary"
         />
       )}
-      <Separator style={styles.separator} />
-      <QuickAddChips date={date} />
+      {showsQuickAdd && (
+        <>
+          <Separator style={styles.separator} />
+          <QuickAddChips dates={[date]} />
+        </>
+      )}
     </Card>
   );
 }

@@ -3,12 +3,19 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { NewTemplateChip } from '../../components/NewTemplateChip';
 import { useApplyTemplate } from '../../hooks/usePlanning';
 import { useActiveTemplateEntries } from '../../hooks/useTemplates';
+import { suppressDoubleTap } from '../../stores/interactionStore';
 
-/** Adds a shift on `date` with one tap on a template. */
-export function QuickAddChips({ date }) {
+/** Adds a shift on each of `dates` with one tap on a template. */
+export function QuickAddChips({ dates }) {
   const { t } = useTranslation();
   const { data: templateEntries = [] } = useActiveTemplateEntries();
   const applyMutation = useApplyTemplate();
+
+  function applyTemplate(template) {
+    // The new shift's row appears where the chip was.
+    suppressDoubleTap();
+    applyMutation.mutate({ template, dates });
+  }
 
   return (
     <ChipRow>
@@ -19,7 +26,8 @@ export function QuickAddChips({ date }) {
           color={workplace.color}
           label={template.calendarLabel || template.name}
           aria-label={t('template.addShift', { name: template.name })}
-          onPress={() => applyMutation.mutate({ template, dates: [date] })}
+          disabled={dates.length === 0}
+          onPress={() => applyTemplate(template)}
         />
       ))}
       <NewTemplateChip />

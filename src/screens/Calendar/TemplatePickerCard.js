@@ -9,7 +9,6 @@ import { RADIUS, SPACING } from '../../constants/tokens';
 import { formatTimeRange } from '../../formatters/time';
 import { useApplyTemplate } from '../../hooks/usePlanning';
 import { useActiveTemplateEntries } from '../../hooks/useTemplates';
-import { clearSelectedDates } from '../../stores/calendarStore';
 
 export function TemplatePickerCard({ selectedDates }) {
   const { t } = useTranslation();
@@ -37,12 +36,7 @@ export function TemplatePickerCard({ selectedDates }) {
             title={template.name}
             description={formatTimeRange(template, t)}
             disabled={!hasSelection}
-            onPress={() =>
-              applyMutation.mutate(
-                { template, dates: selectedDates },
-                { onSuccess: clearSelectedDates },
-              )
-            }
+            onPress={() => applyMutation.mutate({ template, dates: selectedDates })}
             style={[
               styles.template,
               { borderColor: hasSelection ? colors.outline : colors.outlineVariant },

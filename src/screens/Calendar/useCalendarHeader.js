@@ -8,7 +8,7 @@ import { IconAction } from '../../components/IconAction';
 import { Touchable } from '../../components/Touchable';
 import { MAX_FIXED_FONT_SCALE, RADIUS } from '../../constants/tokens';
 import { useDeleteShiftsOnDates } from '../../hooks/useShifts';
-import { clearSelectedDates, exitMultiSelect, focusDate } from '../../stores/calendarStore';
+import { enterMultiSelect, exitMultiSelect, focusDate } from '../../stores/calendarStore';
 
 const TOOLBAR_BUTTON_WIDTH = 50;
 
@@ -41,7 +41,7 @@ export function useCalendarHeader(focusedDate, selectedDates) {
           icon="trash-can-outline"
           label={t('calendar.deleteSelected')}
           disabled={count === 0}
-          onPress={() => deleteMutation.mutate(selectedDates, { onSuccess: clearSelectedDates })}
+          onPress={() => deleteMutation.mutate(selectedDates)}
         />
       ),
     };
@@ -56,7 +56,7 @@ export function useCalendarHeader(focusedDate, selectedDates) {
         <ToolbarButton
           icon="checkbox-multiple-marked-outline"
           label={t('calendar.select')}
-          onPress={clearSelectedDates}
+          onPress={enterMultiSelect}
         />
         <ToolbarButton
           icon="calendar-sync-outline"

@@ -16,7 +16,7 @@ function HomeContent({ overview }) {
   const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week, limitWarning } = overview;
   if (!hasWorkplaces) return <NoWorkplaceState />;
   return (
-    <ScreenScrollView hasFloatingAction>
+    <ScreenScrollView hasBottomClearance>
       <ShiftStatusSection pricedShifts={nearbyShifts} />
       {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
       <WeekCard week={week} />

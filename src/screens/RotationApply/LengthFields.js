@@ -19,7 +19,7 @@ export function LengthFields({ options, errorMessage, onChange }) {
         onChange={(lengthMode) => onChange({ lengthMode })}
       />
       <FieldContainer errorMessage={errorMessage}>
-        <TwoColumnGrid minColumnWidth={140}>
+        <TwoColumnGrid minColumnWidth={136}>
           <DateInput
             label={t('rotationApply.startDate')}
             value={options.startDate}
@@ -43,7 +43,8 @@ export function LengthFields({ options, errorMessage, onChange }) {
       <SegmentedControl
         options={SHORTCUT_MONTH_COUNTS.map((value) => ({
           value,
-          label: t('rotationApply.months', { count: value }),
+          label: t('rotationApply.monthsShort', { monthCount: value }),
+          accessibilityLabel: t('rotationApply.months', { count: value }),
         }))}
         value={usesEndDate && options.monthCount}
         onChange={(monthCount) => onChange({ lengthMode: 'endDate', monthCount })}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -10,6 +11,7 @@ import { ScreenList } from '../../components/ScreenList';
 import { SPACING } from '../../constants/tokens';
 import { useApplyRotation, useRotationPreview } from '../../hooks/usePlanning';
 import { suppressDoubleTap } from '../../stores/interactionStore';
+import { clearSnackbars } from '../../stores/snackbarStore';
 import { ApplyFooter } from './ApplyFooter';
 import { OptionsCard } from './OptionsCard';
 import { PreviewHeader } from './PreviewHeader';
@@ -34,11 +36,16 @@ export function RotationApplyForm({ initialOptions, rotations, templateEntries, 
   const applyMutation = useApplyRotation();
   const plan = request.range && previewQuery.data;
 
+  // An Undo from the previous screen would change shifts behind the preview.
+  useEffect(() => clearSnackbars(), []);
+
+  useEffect(() => {
+    if (applyMutation.isSuccess) navigation.popTo('Tabs', { screen: 'Calendar' });
+  }, [applyMutation.isSuccess, navigation]);
+
   function applyRequest() {
     suppressDoubleTap();
-    applyMutation.mutate(request, {
-      onSuccess: () => navigation.isFocused() && navigation.goBack(),
-    });
+    applyMutation.mutate(request);
   }
 
   const header = (

@@ -32,7 +32,7 @@ export function useRotationOptions(initialOptions, rotations) {
     ...enteredOptions,
     endDate: monthCount ? getEndOfMonthSpan(startDate, monthCount) : enteredOptions.endDate,
   };
-  const { range, errorCode, lastEndDate } = resolveRotationRange(rotation, {
+  const { range, errorCode, lastEndDate, maxCycleCount } = resolveRotationRange(rotation, {
     ...options,
     cycleCount: parseNumberInput(options.cycleCount),
   });
@@ -43,6 +43,9 @@ export function useRotationOptions(initialOptions, rotations) {
     request: { rotation, range, workplaceId, conflictPolicy, removesOtherShifts },
     errorMessage:
       errorCode &&
-      t(`validation.${errorCode}`, { date: lastEndDate && formatDate(lastEndDate, t, today) }),
+      t(`validation.${errorCode}`, {
+        maxCycleCount,
+        date: lastEndDate && formatDate(lastEndDate, t, today),
+      }),
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { DateTimeDialog } from '../../components/DateTimeDialog';
@@ -11,11 +11,13 @@ import { offsetDate } from '../../domain/date';
 import { SHIFT_PRESET_FIELDS } from '../../domain/schemas/shift';
 
 /** With `onDuplicate(date)`, the card also offers to copy the shift to another date. */
-export function ShiftActionsCard({ onDuplicate }) {
+export function ShiftActionsCard({ workplaces, onDuplicate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getValues, handleSubmit } = useFormContext();
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const workplaceId = useWatch({ name: 'workplaceId' });
+  if (workplaces.find(({ id }) => id === workplaceId).archived) return null;
 
   function openTemplateEditor(shift) {
     navigation.navigate('TemplateEditor', { preset: pickFields(shift, SHIFT_PRESET_FIELDS) });

@@ -38,6 +38,7 @@ export function ShiftEditorScreen({ route }) {
 
   return (
     <ShiftForm
+      isStoredInitially={Boolean(route.params?.shiftId)}
       draft={{ ...draft, shift }}
       workplaces={workplaces}
       templates={templatesQuery.data.map(({ template }) => template)}

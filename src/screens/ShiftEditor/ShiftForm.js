@@ -27,10 +27,10 @@ import { ShiftActionsCard } from './ShiftActionsCard';
 import { ShiftOptionsCard } from './ShiftOptionsCard';
 
 /** `draft` is the result of `loadShiftDraft`. */
-export function ShiftForm({ draft, workplaces, templates }) {
+export function ShiftForm({ draft, isStoredInitially, workplaces, templates }) {
   const { t } = useTranslation();
   const { shift: initialShift, recentShifts, duplicateId } = draft;
-  const [isStored, setIsStored] = useState(duplicateId !== undefined);
+  const [isStored, setIsStored] = useState(isStoredInitially);
   const [focusRequest, setFocusRequest] = useState(null);
   const saveMutation = useSaveShift();
   const deleteMutation = useDeleteShifts();
@@ -89,7 +89,7 @@ export function ShiftForm({ draft, workplaces, templates }) {
         onEditField={(fieldName) => setFocusRequest({ fieldName })}
         workplaces={workplaces}
       />
-      <ShiftActionsCard onDuplicate={isStored && duplicateShift} />
+      <ShiftActionsCard workplaces={workplaces} onDuplicate={isStored && duplicateShift} />
     </EditorScreen>
   );
 }

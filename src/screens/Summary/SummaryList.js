@@ -3,10 +3,11 @@ import { CardSegment, getSegmentPosition } from '../../components/CardSegment';
 import { ScreenList } from '../../components/ScreenList';
 import { SPACING } from '../../constants/tokens';
 import { spansMultipleMonths } from '../../domain/date';
+import { getWorkRange } from '../../domain/paydays';
 import { ShiftRow, StatementRow } from './SummaryRows';
 
-function toListItems({ kind, range, statements, pricedShifts }) {
-  const showsMonth = kind === 'paymentMonth' || spansMultipleMonths(range);
+function toListItems({ statements, pricedShifts }) {
+  const showsMonth = statements.length > 0 && spansMultipleMonths(getWorkRange(statements));
   return [
     ...statements.map((statement, index) => ({
       type: 'statement',

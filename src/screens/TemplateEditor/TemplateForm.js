@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '../../components/Card';
 import { DeleteAction } from '../../components/DeleteAction';
 import { EditorScreen } from '../../components/form/EditorScreen';
-import { TextField } from '../../components/form/TextField';
 import { useRecordForm } from '../../components/form/useRecordForm';
 import { Notice } from '../../components/Notice';
 import { MorePayOptions } from '../../components/shiftForm/MorePayOptions';
@@ -22,6 +21,7 @@ import { isOvernight } from '../../domain/shiftTime';
 import { formatTemplateDeletion } from '../../formatters/rotation';
 import { useToday } from '../../hooks/useClock';
 import { useDeleteTemplate, useSaveTemplate } from '../../hooks/useTemplates';
+import { NameCard } from './NameCard';
 
 function PayOptionsCard({ workplaces }) {
   const today = useToday();
@@ -62,14 +62,7 @@ export function TemplateForm({ title, initialTemplate, rotations, isStored, work
       submitError={saveMutation.error}
       isComplete={saveMutation.isSuccess || deleteMutation.isSuccess}
     >
-      <Card>
-        <TextField name="name" label={t('template.name')} />
-        <TextField
-          name="calendarLabel"
-          label={t('template.calendarLabel')}
-          helpText={t('template.calendarLabelHelp')}
-        />
-      </Card>
+      <NameCard suggestsLabel={!isStored} />
       <Card>
         <WorkplaceField workplaces={workplaces} />
         <TimeRangeFields />

@@ -46,13 +46,13 @@ function RotationCard({ rotation, templateEntries }) {
   );
 }
 
-export function RotationList({ items: rotations }) {
+export function RotationList({ rotations }) {
   const templatesQuery = useTemplateEntries();
   if (rotations.length === 0) return <NoRotationState />;
   return (
     <QueryContent query={templatesQuery}>
       {(templateEntries) => (
-        <ScreenScrollView hasFloatingAction>
+        <ScreenScrollView hasBottomClearance>
           {rotations.map((rotation) => (
             <RotationCard key={rotation.id} rotation={rotation} templateEntries={templateEntries} />
           ))}

@@ -8,20 +8,17 @@ import { SPACING } from '../../constants/tokens';
 import { useReorderTemplates } from '../../hooks/useTemplates';
 import { TemplateRow } from './TemplateRow';
 
-export function TemplateList({ items: storedEntries }) {
-  const reorderMutation = useReorderTemplates();
+export function TemplateList({ storedEntries }) {
   // Holds the new order while it is written, so that a dropped row does not jump back.
   const [pendingEntries, setPendingEntries] = useState(null);
+  const reorderMutation = useReorderTemplates(() => setPendingEntries(null));
   const templateEntries = pendingEntries ?? storedEntries;
 
   function moveTemplate({ from, to }) {
     if (to < 0 || to >= templateEntries.length) return;
     const reorderedEntries = reorderItems(templateEntries, from, to);
-    setPendingEntries(reorderedEntries);
-    reorderMutation.mutate(
-      reorderedEntries.map(({ template }) => template),
-      { onSettled: () => setPendingEntries(null) },
-    );
+    const hasStarted = reorderMutation.mutate(reorderedEntries.map(({ template }) => template));
+    if (hasStarted) setPendingEntries(reorderedEntries);
   }
 
   if (templateEntries.length === 0) {

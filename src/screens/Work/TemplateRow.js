@@ -10,6 +10,8 @@ import { joinDetails } from '../../formatters/text';
 import { formatTimeRange } from '../../formatters/time';
 import { playHaptic } from '../../hooks/haptics';
 
+// A drag that starts after the finger has lifted never ends, so a tap must not start one.
+const HANDLE_DELAY_MS = 120;
 const MOVE_OFFSETS = { moveUp: -1, moveDown: 1 };
 
 function formatDescription({ template, workplace }, t) {
@@ -52,7 +54,8 @@ export function TemplateRow({ templateEntry, onMove }) {
           label: t(`template.${name}`),
         }))}
         onAccessibilityAction={({ nativeEvent }) => onMove(MOVE_OFFSETS[nativeEvent.actionName])}
-        onPressIn={handleDragStart}
+        onLongPress={handleDragStart}
+        delayLongPress={HANDLE_DELAY_MS}
         style={styles.handle}
       >
         <AppIcon name="drag-horizontal-variant" />

@@ -12,37 +12,45 @@ import { RotationList } from './RotationList';
 import { TemplateList } from './TemplateList';
 import { WorkplaceList } from './WorkplaceList';
 
+const EDITOR_ROUTES = {
+  workplace: 'WorkplaceEditor',
+  template: 'TemplateEditor',
+  rotation: 'RotationEditor',
+};
+
 export function WorkScreen({ navigation }) {
   const { t } = useTranslation();
-  const [sectionName, setSectionName] = useState('workplace');
-  const sections = {
-    workplace: {
-      query: useWorkplaceOverviews(),
-      List: WorkplaceList,
-      editorRoute: 'WorkplaceEditor',
-    },
-    template: { query: useTemplateEntries(), List: TemplateList, editorRoute: 'TemplateEditor' },
-    rotation: { query: useRotations(), List: RotationList, editorRoute: 'RotationEditor' },
-  };
-  const { query, List, editorRoute } = sections[sectionName];
+  const [section, setSection] = useState('workplace');
+  const workplacesQuery = useWorkplaceOverviews();
+  const templatesQuery = useTemplateEntries();
+  const rotationsQuery = useRotations();
+  const query = { workplace: workplacesQuery, template: templatesQuery, rotation: rotationsQuery }[
+    section
+  ];
   const addAction = {
-    label: t(`${sectionName}.add`),
-    onPress: () => navigation.navigate(editorRoute),
+    label: t(`${section}.add`),
+    onPress: () => navigation.navigate(EDITOR_ROUTES[section]),
   };
 
+  function renderList(items) {
+    if (section === 'workplace') return <WorkplaceList overviews={items} />;
+    if (section === 'template') return <TemplateList storedEntries={items} />;
+    return <RotationList rotations={items} />;
+  }
+
   return (
-    <Screen title={t('tabs.Work')} floatingAction={query.data?.length > 0 && addAction}>
+    <Screen title={t('work.title')} floatingAction={query.data?.length > 0 && addAction}>
       <View style={styles.sections}>
         <SegmentedControl
-          options={Object.keys(sections).map((value) => ({
+          options={Object.keys(EDITOR_ROUTES).map((value) => ({
             value,
             label: t(`${value}.listTitle`),
           }))}
-          value={sectionName}
-          onChange={setSectionName}
+          value={section}
+          onChange={setSection}
         />
       </View>
-      <QueryContent query={query}>{(items) => <List items={items} />}</QueryContent>
+      <QueryContent query={query}>{renderList}</QueryContent>
     </Screen>
   );
 }
