@@ -2,9 +2,20 @@ import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { clock } from './src/adapters/clock';
 import { DateTimePicker } from './src/adapters/DateTimePicker';
+import { deviceCalendar } from './src/adapters/deviceCalendar';
+import { fileStorage } from './src/adapters/fileStorage';
 import { generateId } from './src/adapters/generateId';
 import { openDatabase } from './src/adapters/openDatabase';
+import { openSystemSettings } from './src/adapters/openSystemSettings';
 
-const adapters = { openDatabase, clock, generateId, DateTimePicker };
+const adapters = {
+  openDatabase,
+  clock,
+  generateId,
+  DateTimePicker,
+  fileStorage,
+  deviceCalendar,
+  openSystemSettings,
+};
 
 registerRootComponent(() => <App adapters={adapters} />);

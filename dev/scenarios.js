@@ -1,10 +1,12 @@
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { updateDeviceState } from '../src/database/deviceStateRepository';
 import { resolveLanguage } from '../src/i18n';
 import { createFakeClock } from './clock.fake';
 import { buildLargeBackup } from './data/largeBackup';
 import { buildMaxContentBackup } from './data/maxContentBackup';
 import { buildSampleBackup, SAMPLE_DATE_TIME } from './data/sampleBackup';
+import { createFakeDeviceCalendar } from './deviceCalendar.fake';
 import { seedDatabase } from './seedDatabase';
 import { injectWriteFailure } from './writeFailure';
 
@@ -24,6 +26,12 @@ async function openUnwritableDatabase() {
   return connection;
 }
 
+async function openOverdueBackupDatabase() {
+  const connection = await openSeededDatabase();
+  await updateDeviceState(connection, { backupAgeDate: '2027-03-01' });
+  return connection;
+}
+
 /** Each scenario lists the adapters in which it differs from `sample`. */
 const SCENARIOS = {
   sample: {},
@@ -33,6 +41,9 @@ const SCENARIOS = {
   'large-dataset': {
     openDatabase: () => openSeededDatabase((language) => buildLargeBackup(language, 30_000)),
   },
+  'backup-overdue': { openDatabase: openOverdueBackupDatabase },
+  'permission-denied': { deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }) },
+  'account-calendar': { deviceCalendar: createFakeDeviceCalendar({ allowsLocalCalendar: false }) },
   'write-failure': { openDatabase: openUnwritableDatabase },
   'open-failure': {
     openDatabase: () => Promise.reject(new Error('SQLITE_CANTOPEN: injected open failure')),

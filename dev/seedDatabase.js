@@ -1,4 +1,4 @@
-import { insertBackupRecords } from '../src/database/backupRepository';
+import { replaceAllRecords } from '../src/database/backupRepository';
 import { createDatabase } from '../src/database/database';
 import { updateDeviceState } from '../src/database/deviceStateRepository';
 import { updateSettings } from '../src/database/settingsRepository';
@@ -8,7 +8,7 @@ import { parseBackup } from '../src/domain/backup';
 export function seedDatabase(emptyConnection, backup) {
   const { adsRemoved, lastBackupAt = null } = backup.settings;
   return createDatabase(async () => emptyConnection).runTransaction(async (connection) => {
-    await insertBackupRecords(connection, parseBackup(JSON.stringify(backup)));
+    await replaceAllRecords(connection, parseBackup(JSON.stringify(backup)));
     await updateSettings(connection, { adsRemoved, lastBackupAt });
     await updateDeviceState(connection, { hasCompletedOnboarding: true });
   });

@@ -57,6 +57,14 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  async pickBackup(filePath) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressKey('restore.start'),
+    ]);
+    await fileChooser.setFiles(filePath);
+  }
+
   /** Sets a date or time field through the picker stand-in. */
   async pickValue(label, value) {
     await this.pressControl(label);

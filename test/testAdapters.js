@@ -1,5 +1,7 @@
 import { createFakeClock } from '../dev/clock.fake';
 import { SAMPLE_DATE_TIME } from '../dev/data/sampleBackup';
+import { createFakeDeviceCalendar } from '../dev/deviceCalendar.fake';
+import { createFakeFileStorage } from '../dev/fileStorage.fake';
 import { seedDatabase } from '../dev/seedDatabase';
 import { listShiftsInRange } from '../src/database/shiftRepository';
 import { MAX_DATE, MIN_DATE } from '../src/domain/date';
@@ -24,6 +26,8 @@ export async function createTestAdapters({
     openDatabase: async () => connection,
     clock: createFakeClock(now),
     generateId: generateTestId,
+    fileStorage: createFakeFileStorage(),
+    deviceCalendar: createFakeDeviceCalendar(),
     ...adapters,
   };
 }

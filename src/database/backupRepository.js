@@ -1,16 +1,49 @@
-import { upsertPayslips } from './payslipRepository';
-import { upsertRotations } from './rotationRepository';
-import { updateSettings } from './settingsRepository';
-import { upsertShifts } from './shiftRepository';
-import { upsertTemplates } from './templateRepository';
-import { upsertWorkplaces } from './workplaceRepository';
+import { MAX_DATE, MIN_DATE } from '../domain/date';
+import { COLLECTIONS } from '../domain/schemas/records';
+import { listPayslips, upsertPayslips } from './payslipRepository';
+import { listRotations, upsertRotations } from './rotationRepository';
+import { getSettings, updateSettings } from './settingsRepository';
+import { listShiftsInRange, upsertShifts } from './shiftRepository';
+import { upsertRows } from './statements';
+import { listTemplates, upsertTemplates } from './templateRepository';
+import { listWorkplaces, upsertWorkplaces } from './workplaceRepository';
 
-/** Writes every record of a parsed backup, referenced tables first. */
-export async function insertBackupRecords(connection, backup) {
+export async function getAllRecords(connection) {
+  return {
+    workplaces: await listWorkplaces(connection),
+    shifts: await listShiftsInRange(connection, { startDate: MIN_DATE, endDate: MAX_DATE }),
+    templates: await listTemplates(connection),
+    rotations: await listRotations(connection),
+    payslips: await listPayslips(connection),
+    settings: await getSettings(connection),
+  };
+}
+
+/** Returns the row count of each collection. */
+export function countAllRecords(connection) {
+  const columns = COLLECTIONS.map((table) => `(SELECT COUNT(*) FROM ${table}) AS ${table}`);
+  return connection.getFirstAsync(`SELECT ${columns.join(', ')}`);
+}
+
+/** Replaces every record with those of a parsed backup. Settings that it omits are unchanged. */
+export async function replaceAllRecords(connection, backup) {
+  // Shifts go first: a cascade would delete or unlink them one row at a time.
+  for (const table of ['shifts', 'rotations', 'workplaces'])
+    await connection.runAsync(`DELETE FROM ${table}`, []);
   await upsertWorkplaces(connection, backup.workplaces);
   await upsertTemplates(connection, backup.templates);
   await upsertRotations(connection, backup.rotations);
   await upsertShifts(connection, backup.shifts);
   await upsertPayslips(connection, backup.payslips);
   await updateSettings(connection, backup.settings);
+}
+
+/** Stores the data that a restore replaces, as the text of a backup file. */
+export function saveRestoreSnapshot(connection, backupText) {
+  return upsertRows(connection, 'restore_snapshot', ['id', 'backupText'], [{ id: 1, backupText }]);
+}
+
+export async function getRestoreSnapshot(connection) {
+  const row = await connection.getFirstAsync('SELECT backupText FROM restore_snapshot');
+  return row.backupText;
 }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../domain/taskQueue';
 import { applyMigrations, getSupportedVersion } from './migrations';
 
 async function openConnection(openDatabase) {
@@ -17,16 +18,13 @@ async function openConnection(openDatabase) {
  */
 export function createDatabase(openDatabase) {
   let connection = null;
-  let queueTail = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function runQuery(callback) {
-    const task = queueTail.then(async () => {
+    return enqueueTask(async () => {
       connection ??= await openConnection(openDatabase);
       return callback(connection);
     });
-    // The caller receives the rejection through `task`; the queue continues.
-    queueTail = task.catch(() => {});
-    return task;
   }
 
   function runTransaction(callback) {

@@ -1,7 +1,13 @@
 // Device state describes this installation, so no backup contains it.
 import { getKeyValues, upsertKeyValues } from './statements';
 
-const DEFAULT_DEVICE_STATE = { hasCompletedOnboarding: false };
+const DEFAULT_DEVICE_STATE = {
+  hasCompletedOnboarding: false,
+  calendarId: null,
+  lastRestoreAt: null,
+  // The date of the oldest change without a backup, or of the reminder's last dismissal.
+  backupAgeDate: null,
+};
 
 export async function getDeviceState(connection) {
   return { ...DEFAULT_DEVICE_STATE, ...(await getKeyValues(connection, 'device_state')) };
@@ -10,4 +16,13 @@ export async function getDeviceState(connection) {
 /** Writes the keys present in `changedState` and leaves the others unchanged. */
 export function updateDeviceState(connection, changedState) {
   return upsertKeyValues(connection, 'device_state', changedState);
+}
+
+/** Sets `backupAgeDate` unless it already has a value. */
+export function initializeBackupAgeDate(connection, date) {
+  return connection.runAsync(
+    `INSERT INTO device_state (key, value) VALUES ('backupAgeDate', json_quote(?))
+     ON CONFLICT DO UPDATE SET value = excluded.value WHERE value = 'null'`,
+    [date],
+  );
 }

@@ -103,6 +103,11 @@ const MIGRATIONS = [
     value TEXT NOT NULL CHECK (json_valid(value))
   ) STRICT;
 
+  CREATE TABLE restore_snapshot (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    backupText TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE device_state (
     key TEXT PRIMARY KEY,
     value TEXT NOT NULL CHECK (json_valid(value))

@@ -20,3 +20,7 @@ export function listRelatedPayslips(connection, { paymentRange, workRange }) {
 export function deletePayslipById(connection, payslipId) {
   return connection.runAsync('DELETE FROM payslips WHERE id = ?', [payslipId]);
 }
+
+export function listPayslips(connection) {
+  return connection.getAllAsync('SELECT * FROM payslips ORDER BY rowid');
+}

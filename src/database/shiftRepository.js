@@ -1,6 +1,8 @@
 import { SHIFT_FIELDS } from '../domain/schemas/shift';
 import { upsertRows } from './statements';
 
+const IN_RANGE = 'WHERE date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR workplaceId = ?3)';
+
 function toShift(row) {
   return {
     ...row,
@@ -17,11 +19,11 @@ async function selectShifts(connection, clauses, parameters) {
 
 /** Returns the shifts that start in the range, at the optional `workplaceId`, in chronological order. */
 export function listShiftsInRange(connection, { startDate, endDate }, workplaceId = null) {
-  return selectShifts(
-    connection,
-    'WHERE date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR workplaceId = ?3) ORDER BY date, start',
-    [startDate, endDate, workplaceId],
-  );
+  return selectShifts(connection, `${IN_RANGE} ORDER BY date, start`, [
+    startDate,
+    endDate,
+    workplaceId,
+  ]);
 }
 
 export function listShiftsOnDates(connection, dates) {
@@ -94,10 +96,10 @@ export function getAdjacentShiftDates(connection, workplaceId, date) {
   );
 }
 
-export async function countShiftsFromDate(connection, workplaceId, startDate) {
+export async function countShiftsInRange(connection, { startDate, endDate }, workplaceId) {
   const row = await connection.getFirstAsync(
-    'SELECT COUNT(*) AS shiftCount FROM shifts WHERE workplaceId = ? AND date >= ?',
-    [workplaceId, startDate],
+    `SELECT COUNT(*) AS shiftCount FROM shifts ${IN_RANGE}`,
+    [startDate, endDate, workplaceId],
   );
   return row.shiftCount;
 }
@@ -126,4 +128,20 @@ export function deleteShiftsByIds(connection, shiftIds) {
   return connection.runAsync('DELETE FROM shifts WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(shiftIds),
   ]);
+}
+
+/** Returns the shifts of a workplace that have a device calendar event. */
+export function listExportedShifts(connection, workplaceId) {
+  return selectShifts(connection, 'WHERE workplaceId = ? AND calendarEventId IS NOT NULL', [
+    workplaceId,
+  ]);
+}
+
+/** Returns whether the shift exists. */
+export async function updateCalendarEventId(connection, shiftId, calendarEventId) {
+  const { changes } = await connection.runAsync(
+    'UPDATE shifts SET calendarEventId = ? WHERE id = ?',
+    [calendarEventId, shiftId],
+  );
+  return changes > 0;
 }

@@ -1,8 +1,7 @@
 import { groupBy, sortBy } from './collections';
 import { findConflict } from './conflicts';
 import { DomainError } from './DomainError';
-
-const COLLECTIONS = ['workplaces', 'shifts', 'templates', 'rotations', 'payslips'];
+import { COLLECTIONS } from './schemas/records';
 
 function assertUniqueIds(backup, collection) {
   const ids = new Set();

@@ -62,3 +62,18 @@ export function hasEqualPaySchedule(firstWorkplace, secondWorkplace) {
   const fieldNames = ['payRule', 'paydayAdjustment', ...PAY_RULE_FIELDS[firstWorkplace.payRule]];
   return hasEqualFields(firstWorkplace, secondWorkplace, fieldNames);
 }
+
+/** Adds `paymentDate` to each of the chronological `pricedShifts`, calculating each period once. */
+export function attachPaymentDates(pricedShifts) {
+  const periodsByWorkplace = new Map();
+  return pricedShifts.map((pricedShift) => {
+    const { shift, workplace } = pricedShift;
+    const lastPeriod = periodsByWorkplace.get(workplace);
+    const period =
+      lastPeriod && shift.date <= lastPeriod.endDate
+        ? lastPeriod
+        : getPayPeriod(workplace, shift.date);
+    periodsByWorkplace.set(workplace, period);
+    return { ...pricedShift, paymentDate: period.paymentDate };
+  });
+}

@@ -5,7 +5,7 @@ export const ALLOWANCE_PARTS = ['nightAmt', 'otAmt', 'holidayAmt', 'flatAllowanc
 /** The `ShiftPay` amounts that add up to `total`, in display order. */
 export const PAY_PARTS = ['base', ...ALLOWANCE_PARTS];
 
-const SHIFT_PAY_FIELDS = ['paidMin', 'nightMin', 'overtimeMin', ...PAY_PARTS, 'total'];
+export const SHIFT_PAY_FIELDS = ['paidMin', 'nightMin', 'overtimeMin', ...PAY_PARTS, 'total'];
 
 /** Returns a priced shift, `{ shift, workplace, pay }`, for each of `shifts`. */
 export function priceShifts(shifts, workplaces) {

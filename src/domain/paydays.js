@@ -33,12 +33,25 @@ export function buildPaydays(workplacePeriods, shifts) {
 
 /** Returns the distinct workplaces that pay for at least one shift on `payday`. */
 export function listPayingWorkplaces(payday) {
-  const paidStatements = payday.statements.filter(({ totals }) => totals.shiftCount > 0);
-  return [...new Set(paidStatements.map(({ workplace }) => workplace))];
+  return [...new Set(listStatementsWithShifts([payday]).map(({ workplace }) => workplace))];
 }
 
 /** Returns the range that covers the `period` of each of `statements`, or null when there is none. */
 export function getWorkRange(statements) {
   if (statements.length === 0) return null;
   return getBoundingRange(statements.flatMap(({ period }) => [period.startDate, period.endDate]));
+}
+
+export function listStatementsWithShifts(paydays) {
+  return paydays
+    .flatMap(({ statements }) => statements)
+    .filter(({ totals }) => totals.shiftCount > 0);
+}
+
+/** Returns the priced shifts of `statements` in chronological order. */
+export function listStatementShifts(statements) {
+  return sortBy(
+    statements.flatMap(({ pricedShifts }) => pricedShifts),
+    ({ shift }) => shift.date + shift.start,
+  );
 }

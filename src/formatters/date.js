@@ -31,11 +31,17 @@ function isInOtherYear(date, today) {
   return today !== undefined && splitDate(date).year !== splitDate(today).year;
 }
 
+/** `Apr 6, 2027` */
+export function formatDateWithYear(date, t) {
+  const { year, monthName, day } = getDateParts(date, t);
+  return t('date.yearMonthDay', { year, month: monthName, day });
+}
+
 /** `Apr 6` */
 export function formatMonthDay(date, t, today) {
-  const { year, month, day } = splitDate(date);
-  const key = isInOtherYear(date, today) ? 'date.yearMonthDay' : 'date.monthDay';
-  return t(key, { year, month: formatMonthName(month, t), day });
+  if (isInOtherYear(date, today)) return formatDateWithYear(date, t);
+  const { monthName, day } = getDateParts(date, t);
+  return t('date.monthDay', { month: monthName, day });
 }
 
 /** `Tue, Apr 6` */

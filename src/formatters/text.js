@@ -7,3 +7,7 @@ export function joinDetails(...parts) {
 export function joinSentences(sentences, t) {
   return sentences.filter(Boolean).join(t('common.sentenceSeparator'));
 }
+
+export function escapeHtml(text) {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}

@@ -1,3 +1,4 @@
+import { padTwoDigits } from '../domain/date';
 import { isOvernight } from '../domain/shiftTime';
 import { MINUTES_PER_DAY, splitMinutes } from '../domain/time';
 
@@ -20,6 +21,12 @@ export function formatDuration(minuteCount, t) {
   if (minutes === 0) return t('time.hours', { hours });
   if (hours === 0) return t('time.minutes', { minutes });
   return t('time.hoursMinutes', { hours, minutes });
+}
+
+/** `8:30`, for table columns. */
+export function formatClockDuration(minuteCount) {
+  const { hours, minutes } = splitMinutes(minuteCount);
+  return `${hours}:${padTwoDigits(minutes)}`;
 }
 
 function formatLongDuration(minuteCount, t) {

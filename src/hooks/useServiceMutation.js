@@ -5,16 +5,34 @@ import { useServiceContext } from '../contexts/ServiceContext';
 import { clearSnackbars, showSnackbar } from '../stores/snackbarStore';
 
 /**
- * Returns `{ mutate, isPending, isSuccess, error }` for `writeData(serviceContext, input)`. The
- * caller displays `error`. `onSuccess(result, input)` runs after the visible queries have reloaded.
- * While any mutation is pending, `mutate` does nothing and returns false, so a double tap writes once.
+ * TanStack Query's mutation of `runService(serviceContext, input)`. While any mutation of the same
+ * `group` is pending, `mutate(input)` does nothing and returns false, so a double tap runs once.
  */
-export function useServiceMutation(writeData, { onSuccess, ...otherCallbacks } = {}) {
+export function useExclusiveMutation(group, runService, callbacks) {
   const serviceContext = useServiceContext();
   const queryClient = useQueryClient();
-
+  const mutationKey = [group];
   const mutation = useMutation({
-    mutationFn: (input) => writeData(serviceContext, input),
+    mutationKey,
+    mutationFn: (input) => runService(serviceContext, input),
+    ...callbacks,
+  });
+
+  function runMutation(input) {
+    if (queryClient.isMutating({ mutationKey }) > 0) return false;
+    // An open keyboard would cover the snackbar that reports the result.
+    Keyboard.dismiss();
+    mutation.mutate(input);
+    return true;
+  }
+
+  return { ...mutation, mutate: runMutation };
+}
+
+/** A write whose caller displays `error`. `onSuccess` runs after the visible queries have reloaded. */
+export function useServiceMutation(writeData, { onSuccess, ...otherCallbacks } = {}) {
+  const queryClient = useQueryClient();
+  return useExclusiveMutation('write', writeData, {
     onSuccess: async (result, input) => {
       // An Undo is valid only for the state that directly followed its change.
       if (!result?.isUnchanged) clearSnackbars();
@@ -23,20 +41,9 @@ export function useServiceMutation(writeData, { onSuccess, ...otherCallbacks } =
     },
     ...otherCallbacks,
   });
-
-  function runMutation(input) {
-    if (queryClient.isMutating() > 0) return false;
-    // An open keyboard would cover the snackbar that reports the result.
-    Keyboard.dismiss();
-    mutation.mutate(input);
-    return true;
-  }
-
-  const { isPending, isSuccess, error } = mutation;
-  return { mutate: runMutation, isPending, isSuccess, error };
 }
 
-/** A mutation outside a form. A failure shows a snackbar whose Retry repeats the same input. */
+/** A write outside a form. A failure shows a snackbar whose Retry repeats the same input. */
 export function useActionMutation(writeData, callbacks) {
   const { t } = useTranslation();
   const mutation = useServiceMutation(writeData, {

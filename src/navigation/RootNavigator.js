@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layoutStyles } from '../components/layoutStyles';
 import { usePreferences } from '../hooks/usePreferences';
+import { ExportScreen } from '../screens/Export/ExportScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaydayScreen } from '../screens/Payday/PaydayScreen';
 import { PayslipEditorScreen } from '../screens/PayslipEditor/PayslipEditorScreen';
@@ -56,6 +57,7 @@ export function RootNavigator() {
               <Stack.Screen name="PayslipEditor" component={PayslipEditorScreen} />
               <Stack.Screen name="Year" component={YearScreen} />
               <Stack.Screen name="YearSettings" component={YearSettingsScreen} />
+              <Stack.Screen name="Export" component={ExportScreen} />
             </>
           ) : (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -11,6 +11,7 @@ import { getWorkRange } from '../domain/paydays';
 import { findUncoveredRange } from '../domain/payslips';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
 import { readPayday } from './paydayService';
+import { runWrite } from './writeService';
 
 /** Reads a workplace's payslips that are paid on `paymentDate` or overlap `workRange`. */
 async function readWorkplacePayslips(connection, { workplaceId, paymentDate, workRange }) {
@@ -76,8 +77,8 @@ export function loadPaydayDetail({ database, generateId }, { paymentDate }) {
   });
 }
 
-export function savePayslip({ database }, payslip) {
-  return database.runTransaction(async (connection) => {
+export function savePayslip(serviceContext, payslip) {
+  return runWrite(serviceContext, async (connection) => {
     const relatedPayslips = await readWorkplacePayslips(connection, {
       ...payslip,
       workRange: payslip,
@@ -91,6 +92,6 @@ export function savePayslip({ database }, payslip) {
   });
 }
 
-export function deletePayslip({ database }, payslipId) {
-  return database.runTransaction((connection) => deletePayslipById(connection, payslipId));
+export function deletePayslip(serviceContext, payslipId) {
+  return runWrite(serviceContext, (connection) => deletePayslipById(connection, payslipId));
 }

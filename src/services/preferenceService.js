@@ -1,5 +1,6 @@
 import { getDeviceState } from '../database/deviceStateRepository';
 import { getSettings, updateSettings } from '../database/settingsRepository';
+import { runWrite } from './writeService';
 
 export function loadPreferences({ database }) {
   return database.runQuery(async (connection) => ({
@@ -8,6 +9,6 @@ export function loadPreferences({ database }) {
   }));
 }
 
-export function saveSettings({ database }, changedSettings) {
-  return database.runTransaction((connection) => updateSettings(connection, changedSettings));
+export function saveSettings(serviceContext, changedSettings) {
+  return runWrite(serviceContext, (connection) => updateSettings(connection, changedSettings));
 }

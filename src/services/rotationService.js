@@ -1,4 +1,5 @@
 import { deleteRotationById, listRotations, upsertRotations } from '../database/rotationRepository';
+import { runWrite } from './writeService';
 
 export function loadRotations({ database }) {
   return database.runQuery(listRotations);
@@ -16,10 +17,10 @@ export async function loadRotationDraft(serviceContext, { rotationId }) {
   );
 }
 
-export function saveRotation({ database }, rotation) {
-  return database.runTransaction((connection) => upsertRotations(connection, [rotation]));
+export function saveRotation(serviceContext, rotation) {
+  return runWrite(serviceContext, (connection) => upsertRotations(connection, [rotation]));
 }
 
-export function deleteRotation({ database }, rotationId) {
-  return database.runTransaction((connection) => deleteRotationById(connection, rotationId));
+export function deleteRotation(serviceContext, rotationId) {
+  return runWrite(serviceContext, (connection) => deleteRotationById(connection, rotationId));
 }

@@ -1,6 +1,11 @@
 import { createDatabase } from '../database/database';
+import { createTaskQueue } from '../domain/taskQueue';
 
-/** Returns the first argument of every service: the adapters and the `database` queue. */
+/** Returns the first argument of every service: the adapters and the queues. */
 export function createServiceContext({ openDatabase, ...otherAdapters }) {
-  return { ...otherAdapters, database: createDatabase(openDatabase) };
+  return {
+    ...otherAdapters,
+    database: createDatabase(openDatabase),
+    enqueueCalendarTask: createTaskQueue(),
+  };
 }

@@ -7,6 +7,8 @@ import {
 } from '../database/shiftRepository';
 import { findConflict, getOverlapSearchRange } from '../domain/conflicts';
 import { DomainError } from '../domain/DomainError';
+import { requestCalendarSync } from './deviceCalendarService';
+import { runWrite } from './writeService';
 
 function getIds(shifts) {
   return shifts.map((shift) => shift.id);
@@ -46,17 +48,15 @@ async function writeShiftChanges(connection, { upsertedShifts, deletedShifts }) 
  * `changes`; the result is that object plus `inverseChanges`, which undo them, and `isUnchanged`.
  * Rejects with `shiftConflict` when two shifts of one workplace would overlap.
  */
-export function runShiftTransaction({ database }, prepareChanges) {
-  return database.runTransaction(async (connection) => {
+export async function runShiftTransaction(serviceContext, prepareChanges) {
+  const result = await runWrite(serviceContext, async (connection) => {
     const plan = await prepareChanges(connection);
-    const inverseChanges = await writeShiftChanges(connection, plan.changes);
-    const { upsertedShifts, deletedShifts } = plan.changes;
-    return {
-      isUnchanged: upsertedShifts.length + deletedShifts.length === 0,
-      ...plan,
-      inverseChanges,
-    };
+    return { ...plan, inverseChanges: await writeShiftChanges(connection, plan.changes) };
   });
+  const { upsertedShifts, deletedShifts } = result.changes;
+  // An undeleted shift carries the id of the event that it had, and so gets a new one.
+  requestCalendarSync(serviceContext, [...upsertedShifts, ...result.inverseChanges.upsertedShifts]);
+  return { ...result, isUnchanged: upsertedShifts.length + deletedShifts.length === 0 };
 }
 
 /** Runs `runShiftTransaction` for `changes` that depend on no further read. */

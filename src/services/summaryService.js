@@ -4,9 +4,8 @@ import {
   listShiftsInRange,
 } from '../database/shiftRepository';
 import { listWorkplaces } from '../database/workplaceRepository';
-import { sortBy } from '../domain/collections';
 import { getMonth, getMonthRange, offsetDate } from '../domain/date';
-import { buildStatement } from '../domain/paydays';
+import { buildStatement, listStatementShifts } from '../domain/paydays';
 import { getPayPeriod } from '../domain/payPeriod';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
 import { readPaydays, readUpcomingPaydays } from './paydayService';
@@ -62,10 +61,7 @@ async function readPaymentMonth(connection, workplaces, { cursorDate, today }) {
   const statements = (await readPaydays(connection, workplaces, range)).flatMap(
     (payday) => payday.statements,
   );
-  const pricedShifts = sortBy(
-    statements.flatMap((statement) => statement.pricedShifts),
-    ({ shift }) => shift.date + shift.start,
-  );
+  const pricedShifts = listStatementShifts(statements);
   return { kind: 'paymentMonth', range, statements, pricedShifts, ...getAdjacentDates(range) };
 }
 

@@ -3,6 +3,7 @@ import { deleteTemplateById, listTemplates, upsertTemplates } from '../database/
 import { listWorkplaces } from '../database/workplaceRepository';
 import { createDefaultPreset } from '../domain/shift';
 import { attachWorkplaces } from '../domain/template';
+import { runWrite } from './writeService';
 
 /** Resolves to a template entry, `{ template, workplace }`, for each template in the user's order. */
 export function loadTemplateEntries({ database }) {
@@ -30,17 +31,17 @@ export function loadTemplateDraft({ database, generateId }, { templateId, preset
   });
 }
 
-export function saveTemplate({ database }, template) {
-  return database.runTransaction((connection) => upsertTemplates(connection, [template]));
+export function saveTemplate(serviceContext, template) {
+  return runWrite(serviceContext, (connection) => upsertTemplates(connection, [template]));
 }
 
-export function reorderTemplates({ database }, orderedTemplates) {
+export function reorderTemplates(serviceContext, orderedTemplates) {
   const templates = orderedTemplates.map((template, sortOrder) => ({ ...template, sortOrder }));
-  return database.runTransaction((connection) => upsertTemplates(connection, templates));
+  return runWrite(serviceContext, (connection) => upsertTemplates(connection, templates));
 }
 
-export function deleteTemplate({ database }, templateId) {
-  return database.runTransaction(async (connection) => {
+export function deleteTemplate(serviceContext, templateId) {
+  return runWrite(serviceContext, async (connection) => {
     await deleteTemplateById(connection, templateId);
     await deleteRotationsWithoutWorkingDay(connection);
   });

@@ -1,16 +1,23 @@
 import { deleteRotationsWithoutWorkingDay } from '../database/rotationRepository';
 import { getSettings } from '../database/settingsRepository';
-import { countShiftsFromDate, listFutureShifts } from '../database/shiftRepository';
+import {
+  countShiftsInRange,
+  listExportedShifts,
+  listFutureShifts,
+} from '../database/shiftRepository';
 import {
   deleteWorkplaceById,
   getWorkplaceUsage,
   listWorkplaces,
   upsertWorkplaces,
 } from '../database/workplaceRepository';
+import { MAX_DATE } from '../domain/date';
 import { toWallClock } from '../domain/time';
 import { createWorkplaceDraft } from '../domain/workplace';
+import { requestCalendarSync } from './deviceCalendarService';
 import { readUpcomingPaydays } from './paydayService';
 import { runShiftTransaction } from './shiftChangeService';
+import { runWrite } from './writeService';
 
 export function loadWorkplaces({ database }) {
   return database.runQuery(listWorkplaces);
@@ -54,27 +61,45 @@ export function loadShiftCountsFromDates({ database }, { workplaceId, startDates
   return database.runQuery(async (connection) => {
     const shiftCounts = {};
     for (const startDate of startDates)
-      shiftCounts[startDate] = await countShiftsFromDate(connection, workplaceId, startDate);
+      shiftCounts[startDate] = await countShiftsInRange(
+        connection,
+        { startDate, endDate: MAX_DATE },
+        workplaceId,
+      );
     return shiftCounts;
   });
 }
 
 /** Inserts or updates `workplace` and resolves to `{ changes, inverseChanges }`. */
-export function saveWorkplace(serviceContext, { workplace, deletesFutureShifts }) {
+export async function saveWorkplace(serviceContext, { workplace, deletesFutureShifts }) {
   const now = toWallClock(serviceContext.clock.now());
-  return runShiftTransaction(serviceContext, async (connection) => {
-    await upsertWorkplaces(connection, [workplace]);
-    const deletedShifts = deletesFutureShifts
-      ? await listFutureShifts(connection, workplace.id, now)
-      : [];
-    return { changes: { upsertedShifts: [], deletedShifts }, isUnchanged: false };
-  });
+  const { changes, inverseChanges, renamedShifts } = await runShiftTransaction(
+    serviceContext,
+    async (connection) => {
+      const isRenamed = (await listWorkplaces(connection)).some(
+        ({ id, name }) => id === workplace.id && name !== workplace.name,
+      );
+      await upsertWorkplaces(connection, [workplace]);
+      const deletedShifts = deletesFutureShifts
+        ? await listFutureShifts(connection, workplace.id, now)
+        : [];
+      return {
+        changes: { upsertedShifts: [], deletedShifts },
+        renamedShifts: isRenamed ? await listExportedShifts(connection, workplace.id) : [],
+      };
+    },
+  );
+  requestCalendarSync(serviceContext, renamedShifts);
+  return { changes, inverseChanges };
 }
 
 /** Deletes a workplace with its shifts, templates, payslips and the rotations left without work. */
-export function deleteWorkplace({ database }, workplaceId) {
-  return database.runTransaction(async (connection) => {
+export async function deleteWorkplace(serviceContext, workplaceId) {
+  const exportedShifts = await runWrite(serviceContext, async (connection) => {
+    const shifts = await listExportedShifts(connection, workplaceId);
     await deleteWorkplaceById(connection, workplaceId);
     await deleteRotationsWithoutWorkingDay(connection);
+    return shifts;
   });
+  requestCalendarSync(serviceContext, exportedShifts);
 }

@@ -4,6 +4,9 @@ import { z } from 'zod/v3';
 import { isCalendarDate, isEnterableDate } from '../date';
 import { MINUTES_PER_DAY } from '../time';
 
+// SQLite truncates text at a NUL character, and UTF-8 cannot encode a lone surrogate.
+const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF]*$/u;
+
 export function createIntegerSchema(min, max, errorCode) {
   return z.number({ message: errorCode }).int(errorCode).min(min, errorCode).max(max, errorCode);
 }
@@ -23,6 +26,7 @@ export function createTextSchema(minLength, maxLength, errorCode) {
     .string({ message: errorCode })
     .trim()
     .min(minLength, errorCode)
+    .regex(STORABLE_TEXT_PATTERN, errorCode)
     .refine((text) => text.length <= maxLength || [...text].length <= maxLength, errorCode);
 }
 

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { NoWorkplaceState } from '../../components/NoWorkplaceState';
 import { QueryContent } from '../../components/QueryContent';
+import { RestoreButton } from '../../components/restore/RestoreButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { formatLongDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
 import { useHideSplash } from '../../hooks/useHideSplash';
 import { useHomeOverview } from '../../hooks/useHomeOverview';
+import { BackupReminderRow } from './BackupReminderRow';
 import { IncomeLimitRow } from './IncomeLimitRow';
 import { NextPaydayCard } from './NextPaydayCard';
 import { ShiftStatusSection } from './ShiftStatusSection';
@@ -14,13 +16,20 @@ import { WeekCard } from './WeekCard';
 
 function HomeContent({ overview }) {
   const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week, limitWarning } = overview;
-  if (!hasWorkplaces) return <NoWorkplaceState />;
+  if (!hasWorkplaces) {
+    return (
+      <NoWorkplaceState>
+        <RestoreButton />
+      </NoWorkplaceState>
+    );
+  }
   return (
     <ScreenScrollView hasBottomClearance>
       <ShiftStatusSection pricedShifts={nearbyShifts} />
       {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
       <WeekCard week={week} />
       {limitWarning && <IncomeLimitRow {...limitWarning} />}
+      <BackupReminderRow />
     </ScreenScrollView>
   );
 }

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { layoutStyles } from '../../components/layoutStyles';
 import { ListRow } from '../../components/ListRow';
+import { RestoreButton } from '../../components/restore/RestoreButton';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -22,7 +24,8 @@ export function WelcomePage({ onStart }) {
   const footer = (
     <ScreenFooter>
       <AppButton variant="contained" label={t('onboarding.start')} onPress={onStart} />
-      <View>
+      <View style={layoutStyles.splitRow}>
+        <RestoreButton />
         <AppButton label={t('onboarding.skip')} onPress={() => skipMutation.mutate(null)} />
       </View>
     </ScreenFooter>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SecondaryText } from '../../components/AppText';
 import { BackAction } from '../../components/BackAction';
 import { EmptyState } from '../../components/EmptyState';
+import { ExportAction } from '../../components/ExportAction';
 import { layoutStyles } from '../../components/layoutStyles';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -41,7 +42,20 @@ export function PaydayScreen({ route }) {
   }
 
   return (
-    <Screen title={t('payday.title')} leftAction={<BackAction />} footer={footer}>
+    <Screen
+      title={t('payday.title')}
+      leftAction={<BackAction />}
+      rightAction={
+        <ExportAction
+          selection={{
+            range: { startDate: paymentDate, endDate: paymentDate },
+            workplaceId: null,
+            isByPaymentDate: true,
+          }}
+        />
+      }
+      footer={footer}
+    >
       <QueryContent query={paydayQuery}>{renderDetail}</QueryContent>
     </Screen>
   );

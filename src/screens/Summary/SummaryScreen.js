@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton';
+import { ExportAction } from '../../components/ExportAction';
 import { NoWorkplaceState } from '../../components/NoWorkplaceState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -9,6 +10,10 @@ import { SummaryHeader } from './SummaryHeader';
 import { SummaryList } from './SummaryList';
 
 const YEAR_BUTTON_WIDTH = 60;
+
+function toExportSelection({ kind, range, workplaceId }) {
+  return { range, workplaceId, isByPaymentDate: kind === 'paymentMonth' };
+}
 
 export function SummaryScreen({ navigation }) {
   const { t } = useTranslation();
@@ -33,6 +38,9 @@ export function SummaryScreen({ navigation }) {
   return (
     <Screen
       title={t('tabs.Summary')}
+      leftAction={
+        summaryQuery.data && <ExportAction selection={toExportSelection(summaryQuery.data)} />
+      }
       actionWidth={YEAR_BUTTON_WIDTH}
       rightAction={
         <AppButton label={t('year.title')} onPress={() => navigation.navigate('Year')} />

@@ -1,0 +1,22 @@
+/** An in-memory `FileStorage`. `files` collects its output, and the picker returns `pickedText`. */
+export function createFakeFileStorage() {
+  const files = [];
+
+  async function storeFile(file) {
+    files.push(file);
+    return true;
+  }
+
+  return {
+    files,
+    // Null cancels the picker.
+    pickedText: null,
+    shareText: storeFile,
+    sharePdf: storeFile,
+    saveToDirectory: storeFile,
+    async pickFile() {
+      const text = this.pickedText;
+      return text === null ? null : { byteCount: text.length, readText: async () => text };
+    },
+  };
+}

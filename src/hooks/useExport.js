@@ -1,0 +1,72 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { postponeBackupReminder, saveBackup, shareBackup } from '../services/backupService';
+import { exportToCalendar } from '../services/deviceCalendarService';
+import { countSelectedShifts, loadRecentStatements } from '../services/exportSelectionService';
+import { shareCsv, sharePdf } from '../services/exportService';
+import { showSnackbar } from '../stores/snackbarStore';
+import { useToday } from './useClock';
+import { useActionMutation, useExclusiveMutation } from './useServiceMutation';
+import { useServiceQuery } from './useServiceQuery';
+import { showWriteSuccess } from './useUndo';
+
+// Exports exclude each other, because Android rejects a second share sheet.
+function useExportMutation(runExport, { failureKey = 'export.failed', onSuccess } = {}) {
+  const { t } = useTranslation();
+  const mutation = useExclusiveMutation('transfer', runExport, {
+    onSuccess,
+    onError: (error, input) =>
+      showSnackbar(t(failureKey), {
+        label: t('common.retry'),
+        onPress: () => mutation.mutate(input),
+      }),
+  });
+  return mutation;
+}
+
+export function useSelectedShiftCount(selection) {
+  return useServiceQuery('selectedShiftCount', countSelectedShifts, selection);
+}
+
+export function useRecentStatements() {
+  return useServiceQuery('recentStatements', loadRecentStatements, { today: useToday() });
+}
+
+export function useShareCsv() {
+  return useExportMutation(shareCsv);
+}
+
+export function useSharePdf() {
+  return useExportMutation(sharePdf);
+}
+
+export function useExportToCalendar() {
+  const { t } = useTranslation();
+  return useExportMutation(exportToCalendar, {
+    failureKey: 'deviceCalendar.failed',
+    onSuccess: ({ status, eventCount }) => {
+      if (status === 'exported')
+        showWriteSuccess(t('deviceCalendar.exported', { count: eventCount }));
+    },
+  });
+}
+
+export function useShareBackup() {
+  return useExportMutation(shareBackup);
+}
+
+export function useSaveBackup() {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useExportMutation(saveBackup, {
+    onSuccess: async (isSaved) => {
+      if (!isSaved) return;
+      await queryClient.invalidateQueries();
+      showWriteSuccess(t('backup.saved'));
+    },
+  });
+}
+
+export function usePostponeBackupReminder() {
+  return useActionMutation(postponeBackupReminder);
+}

@@ -1,0 +1,5 @@
+import { useServiceContext } from '../contexts/ServiceContext';
+
+export function useOpenSystemSettings() {
+  return useServiceContext().openSystemSettings;
+}

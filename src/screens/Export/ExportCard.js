@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowCard } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { TaskRow } from '../../components/TaskRow';
+import { SPACING } from '../../constants/tokens';
+import { useSelectedShiftCount, useShareCsv, useSharePdf } from '../../hooks/useExport';
+import { CalendarExportRow } from './CalendarExportRow';
+import { SelectionFields } from './SelectionFields';
+import { useExportOptions } from './useExportOptions';
+
+function CountNotice({ countQuery }) {
+  const { t } = useTranslation();
+  const { data: count, isError, refetch } = countQuery;
+  if (isError)
+    return (
+      <Notice
+        tone="error"
+        message={t('errors.loadFailedMessage')}
+        action={{ label: t('common.retry'), onPress: () => refetch() }}
+      />
+    );
+  if (count === 0) return <Notice tone="tertiary" message={t('export.empty')} />;
+  return (
+    <Notice
+      tone="primary"
+      message={count === undefined ? ' ' : t('export.shiftCount', { count })}
+    />
+  );
+}
+
+export function ExportCard({ initialSelection, workplaces, statements }) {
+  const { t } = useTranslation();
+  const exportOptions = useExportOptions({ initialSelection, workplaces, statements });
+  const { selection } = exportOptions;
+  const countQuery = useSelectedShiftCount(selection);
+  const csvMutation = useShareCsv();
+  const pdfMutation = useSharePdf();
+  const isEmpty = !countQuery.data;
+
+  return (
+    <RowCard title={t('export.cardTitle')}>
+      <SelectionFields
+        exportOptions={exportOptions}
+        initialSelection={initialSelection}
+        workplaces={workplaces}
+      />
+      <CountNotice countQuery={countQuery} />
+      <View style={styles.rows}>
+        <TaskRow
+          icon="file-delimited-outline"
+          title={t('export.csv')}
+          description={t('export.csvHelp')}
+          disabled={isEmpty}
+          isPending={csvMutation.isPending}
+          onPress={() => csvMutation.mutate({ selection, t })}
+        />
+        <TaskRow
+          icon="file-document-outline"
+          title={t('export.pdf')}
+          description={t('export.pdfHelp')}
+          disabled={isEmpty}
+          isPending={pdfMutation.isPending}
+          onPress={() => pdfMutation.mutate({ selection, t })}
+        />
+        <CalendarExportRow selection={selection} disabled={isEmpty} />
+      </View>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginTop: SPACING.sm },
+});
