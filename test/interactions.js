@@ -72,3 +72,8 @@ export async function pressAndroidBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await waitForIdle();
 }
+
+export async function openExportScreen() {
+  await openTab('Summary');
+  await pressButton('Export');
+}

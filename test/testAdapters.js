@@ -4,7 +4,7 @@ import { createFakeDeviceCalendar } from '../dev/deviceCalendar.fake';
 import { createFakeFileStorage } from '../dev/fileStorage.fake';
 import { seedDatabase } from '../dev/seedDatabase';
 import { listShiftsInRange } from '../src/database/shiftRepository';
-import { MAX_DATE, MIN_DATE } from '../src/domain/date';
+import { ALL_DATES } from '../src/domain/date';
 import { createServiceContext } from '../src/services/serviceContext';
 import { buildBackup, generateTestId } from './builders';
 import { openTestConnection } from './testConnection';
@@ -37,5 +37,5 @@ export async function createTestContext(options) {
 }
 
 export function listStoredShifts({ connection }) {
-  return listShiftsInRange(connection, { startDate: MIN_DATE, endDate: MAX_DATE });
+  return listShiftsInRange(connection, ALL_DATES);
 }

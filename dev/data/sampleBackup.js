@@ -15,6 +15,7 @@ const JAPANESE_TEXTS = {
   Late: '遅番',
   Café: '夕方',
   '4 on, 2 off': '4勤2休',
+  'Handover ran late': '申し送りが長引いた',
   en: 'ja',
 };
 

@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens';
-import { registerOpenDialog } from '../stores/interactionStore';
+import { registerOpenDialog, suppressDoubleTap } from '../stores/interactionStore';
 import { AppButton } from './AppButton';
 import { AppText, SecondaryText } from './AppText';
+
+function runAction({ onPress }) {
+  suppressDoubleTap();
+  onPress();
+}
 
 /**
  * A modal dialog, open while mounted. `actions` holds `AppButton` props. With `onDismiss`, a
@@ -40,7 +45,7 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
               <AppButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
             )}
             {actions.map((action) => (
-              <AppButton key={action.label} {...action} />
+              <AppButton key={action.label} {...action} onPress={() => runAction(action)} />
             ))}
           </View>
         </View>

@@ -20,7 +20,7 @@ export function PayPartLegend({ parts, totals }) {
         .map((part) => (
           <View key={part} accessible style={layoutStyles.splitRow}>
             <DotLabel color={colors[PAY_PART_COLORS[part]]} label={t(`pay.parts.${part}`)} />
-            <SecondaryText>{formatYen(totals[part])}</SecondaryText>
+            <SecondaryText style={layoutStyles.trailing}>{formatYen(totals[part])}</SecondaryText>
           </View>
         ))}
     </TwoColumnGrid>

@@ -1,4 +1,4 @@
-import { MAX_DATE, MIN_DATE } from '../domain/date';
+import { ALL_DATES } from '../domain/date';
 import { COLLECTIONS } from '../domain/schemas/records';
 import { listPayslips, upsertPayslips } from './payslipRepository';
 import { listRotations, upsertRotations } from './rotationRepository';
@@ -11,7 +11,7 @@ import { listWorkplaces, upsertWorkplaces } from './workplaceRepository';
 export async function getAllRecords(connection) {
   return {
     workplaces: await listWorkplaces(connection),
-    shifts: await listShiftsInRange(connection, { startDate: MIN_DATE, endDate: MAX_DATE }),
+    shifts: await listShiftsInRange(connection, ALL_DATES),
     templates: await listTemplates(connection),
     rotations: await listRotations(connection),
     payslips: await listPayslips(connection),

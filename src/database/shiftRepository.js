@@ -137,6 +137,12 @@ export function listExportedShifts(connection, workplaceId) {
   ]);
 }
 
+export function listShiftsWithWageOverride(connection, workplaceId) {
+  return selectShifts(connection, 'WHERE workplaceId = ? AND wageOverride IS NOT NULL', [
+    workplaceId,
+  ]);
+}
+
 /** Returns whether the shift exists. */
 export async function updateCalendarEventId(connection, shiftId, calendarEventId) {
   const { changes } = await connection.runAsync(

@@ -15,6 +15,13 @@ export async function listWorkplaces(connection) {
   return rows.map(toWorkplace);
 }
 
+export async function findWorkplace(connection, workplaceId) {
+  const row = await connection.getFirstAsync('SELECT * FROM workplaces WHERE id = ?', [
+    workplaceId,
+  ]);
+  return row && toWorkplace(row);
+}
+
 export function upsertWorkplaces(connection, workplaces) {
   return upsertRows(connection, 'workplaces', WORKPLACE_FIELDS, workplaces.map(toRow));
 }

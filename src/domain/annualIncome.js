@@ -1,5 +1,6 @@
-// A payment is what one workplace pays on one date: `{ paymentDate, workplaceId, amount }`.
+// A payment is what one workplace pays on one date: `{ paymentDate, workplaceId, amount, isPayslip? }`.
 import { getMonth, isDateInRange, getYearRange, padTwoDigits } from './date';
+import { listPeriodsPaidInRange } from './paySchedule';
 import { isShiftInPayslip } from './payslips';
 import { sumShiftPay } from './payTotals';
 import { getRate } from './rates';
@@ -29,13 +30,14 @@ function listPayments({ year, statements, payslips, includesTransport }) {
   });
   const actualPayments = payslips
     .filter(({ paymentDate }) => isDateInRange(paymentDate, getYearRange(year)))
-    .map(({ paymentDate, workplaceId, totalAmount, transportAmount }) =>
-      createPayment(paymentDate, workplaceId, totalAmount, transportAmount),
-    );
+    .map(({ paymentDate, workplaceId, totalAmount, transportAmount }) => ({
+      ...createPayment(paymentDate, workplaceId, totalAmount, transportAmount),
+      isPayslip: true,
+    }));
   return [...estimatedPayments, ...actualPayments];
 }
 
-/** `paydays` lists the month's payment dates; `shares` splits its amount by workplace and status. */
+/** `paydays` lists the month's payment dates; `segments` splits its amount by workplace and status. */
 function buildMonth(month, payments, workplaces, today) {
   const paymentDates = [...new Set(payments.map(({ paymentDate }) => paymentDate))].sort();
   const paydays = paymentDates.map((paymentDate) => {
@@ -43,12 +45,13 @@ function buildMonth(month, payments, workplaces, today) {
     return {
       paymentDate,
       amount: sumAmounts(dayPayments),
+      hasPayslip: dayPayments.some(({ isPayslip }) => isPayslip),
       workplaces: workplaces.filter(({ id }) =>
         dayPayments.some(({ workplaceId }) => workplaceId === id),
       ),
     };
   });
-  const shares = workplaces.flatMap((workplace) => {
+  const segments = workplaces.flatMap((workplace) => {
     const workplacePayments = payments.filter(({ workplaceId }) => workplaceId === workplace.id);
     const paidAmount = sumAmounts(
       workplacePayments.filter(({ paymentDate }) => paymentDate < today),
@@ -62,7 +65,7 @@ function buildMonth(month, payments, workplaces, today) {
     month,
     amount: sumAmounts(payments),
     paydays,
-    shares: shares.filter(({ amount }) => amount > 0),
+    segments: segments.filter(({ amount }) => amount > 0),
   };
 }
 
@@ -101,12 +104,18 @@ export function calculateAnnualIncome({ year, today, statements, payslips, workp
   };
 }
 
-/** Returns `{ workplace, hours }`: the whole base-pay hours that `amount` equals at each hourly job on `date`. */
-export function convertAmountToHours(amount, workplaces, date) {
+/**
+ * Returns `{ workplace, hours }`: the whole base-pay hours that `amount` equals at each hourly job
+ * where work from `today` is still paid in `year`. A scheduled raise counts, so none is overstated.
+ */
+export function convertAmountToHours(amount, workplaces, { year, today }) {
   return filterActiveWorkplaces(workplaces).flatMap((workplace) => {
-    const { wageType, wage } = getRate(workplace, date);
-    return wageType === 'hourly' && wage > 0
-      ? [{ workplace, hours: Math.floor(amount / wage) }]
-      : [];
+    const hourlyWages = listPeriodsPaidInRange(workplace, getYearRange(year))
+      .filter(({ endDate }) => endDate >= today)
+      .map(({ endDate }) => getRate(workplace, endDate))
+      .filter(({ wageType }) => wageType === 'hourly')
+      .map(({ wage }) => wage);
+    const maxWage = Math.max(0, ...hourlyWages);
+    return maxWage > 0 ? [{ workplace, hours: Math.floor(amount / maxWage) }] : [];
   });
 }

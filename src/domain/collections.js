@@ -21,6 +21,11 @@ export function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
+/** Returns one record per id: the last one, at the index of the first. */
+export function deduplicateById(records) {
+  return [...indexById(records).values()];
+}
+
 export function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName]]));
 }

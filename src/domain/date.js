@@ -6,6 +6,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
+export const ALL_DATES = { startDate: MIN_DATE, endDate: MAX_DATE };
 export const DAYS_PER_WEEK = 7;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 /** The day-of-month value that selects the last day of any month. */

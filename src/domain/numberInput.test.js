@@ -11,6 +11,7 @@ describe('parseNumberInput', () => {
     '　1200',
     '1 200',
     '1200.0',
+    '0.12万円',
   ])('parses "%s"', (text) => {
     expect(parseNumberInput(text)).toBe(1200);
   });

@@ -1,6 +1,6 @@
 // A statement is one pay period of one workplace: `{ key, workplace, period, pricedShifts, totals }`.
 // A payday is every statement paid on one date: `{ paymentDate, statements, totals }`.
-import { groupBy, sortBy } from './collections';
+import { deduplicateById, groupBy, sortBy } from './collections';
 import { getBoundingRange, isDateInRange } from './date';
 import { hasRecurringPayday } from './paySchedule';
 import { priceShifts, sumShiftPay } from './payTotals';
@@ -33,7 +33,7 @@ export function buildPaydays(workplacePeriods, shifts) {
 
 /** Returns the distinct workplaces that pay for at least one shift on `payday`. */
 export function listPayingWorkplaces(payday) {
-  return [...new Set(listStatementsWithShifts([payday]).map(({ workplace }) => workplace))];
+  return deduplicateById(listStatementsWithShifts([payday]).map(({ workplace }) => workplace));
 }
 
 /** Returns the range that covers the `period` of each of `statements`, or null when there is none. */

@@ -17,15 +17,16 @@ export function isValidRateStartDate(workplace, startDate) {
   return isEnterableDate(startDate) && startDate > getLatestRateStartDate(workplace);
 }
 
-/** Returns those starts of the previous, current and next pay period on which a new rate can start. */
+/** Returns the valid starts of three pay periods around today, or around the latest rate's later start. */
 export function listSuggestedRateStartDates(workplace, today) {
-  const currentPeriod = getPayPeriod(workplace, today);
+  const latestStartDate = getLatestRateStartDate(workplace);
+  const period = getPayPeriod(workplace, latestStartDate > today ? latestStartDate : today);
   return [
-    getPayPeriod(workplace, offsetDate(currentPeriod.startDate, -1)),
-    currentPeriod,
-    getNextPayPeriod(workplace, currentPeriod),
+    getPayPeriod(workplace, offsetDate(period.startDate, -1)),
+    period,
+    getNextPayPeriod(workplace, period),
   ]
-    .map((period) => period.startDate)
+    .map(({ startDate }) => startDate)
     .filter((startDate) => isValidRateStartDate(workplace, startDate));
 }
 
@@ -38,11 +39,21 @@ export function startRateOn(workplace, previousRate, startDate) {
   return { ...workplace, rateHistory: [...workplace.rateHistory, earlierRate] };
 }
 
+/** Returns `workplace` with its last earlier rate continuing in place of the latest one. */
+export function removeLatestRate(workplace) {
+  const { rateHistory } = workplace;
+  return {
+    ...workplace,
+    ...pickFields(rateHistory.at(-1), RATE_FIELDS),
+    rateHistory: rateHistory.slice(0, -1),
+  };
+}
+
 /** Drops the last earlier rate when a correction made the latest one equal to it. */
 export function mergeEqualLatestRates(workplace) {
   const lastEarlierRate = workplace.rateHistory.at(-1);
   if (!lastEarlierRate || !hasEqualRate(lastEarlierRate, workplace)) return workplace;
-  return { ...workplace, rateHistory: workplace.rateHistory.slice(0, -1) };
+  return removeLatestRate(workplace);
 }
 
 /** Returns `{ startDate, rate }` of the first rate that starts after `today`, or null. */

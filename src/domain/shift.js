@@ -2,7 +2,7 @@ import { pickFields } from './collections';
 import { SHIFT_PRESET_FIELDS } from './schemas/shift';
 
 /** Amounts agreed with one employer. They are reset when a preset moves to another workplace. */
-const DEFAULT_EMPLOYER_TERMS = {
+export const DEFAULT_EMPLOYER_TERMS = {
   flatAllowance: 0,
   wageOverride: null,
   overtimeThresholdOverrideMin: null,

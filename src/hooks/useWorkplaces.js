@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   deleteWorkplace,
-  loadShiftCountsFromDates,
+  loadRepricedShiftDates,
   loadWorkplaceDraft,
   loadWorkplaceOverviews,
   loadWorkplaces,
@@ -24,11 +24,8 @@ export function useWorkplaceDraft(workplaceId) {
   return useDraftQuery('workplaceDraft', loadWorkplaceDraft, { workplaceId });
 }
 
-export function useShiftCountsFromDates(workplaceId, startDates) {
-  return useServiceQuery('shiftCountsFromDates', loadShiftCountsFromDates, {
-    workplaceId,
-    startDates,
-  });
+export function useRepricedShiftDates(workplace) {
+  return useServiceQuery('repricedShiftDates', loadRepricedShiftDates, workplace);
 }
 
 export function useSaveWorkplace() {
@@ -51,9 +48,4 @@ export function useDeleteWorkplace() {
   return useActionMutation(deleteWorkplace, {
     onSuccess: () => showWriteSuccess(t('workplaceEditor.deleted')),
   });
-}
-
-export function useDeleteEarlierRate() {
-  const { t } = useTranslation();
-  return useActionMutation(saveWorkplace, { onSuccess: () => showWriteSuccess(t('rate.deleted')) });
 }

@@ -4,9 +4,9 @@ import {
   listShiftsInRange,
   updateCalendarEventId,
 } from '../database/shiftRepository';
-import { listWorkplaces } from '../database/workplaceRepository';
+import { findWorkplace } from '../database/workplaceRepository';
 import { buildCalendarEvent } from '../domain/calendarEvent';
-import { indexById } from '../domain/collections';
+import { deduplicateById } from '../domain/collections';
 import { loadSelectedShifts } from './exportSelectionService';
 
 async function findDedicatedCalendarId({ database, deviceCalendar }) {
@@ -18,7 +18,7 @@ async function findDedicatedCalendarId({ database, deviceCalendar }) {
 async function readShiftEvent(connection, shiftId) {
   const [shift] = await listShiftsByIds(connection, [shiftId]);
   if (!shift) return null;
-  const workplace = indexById(await listWorkplaces(connection)).get(shift.workplaceId);
+  const workplace = await findWorkplace(connection, shift.workplaceId);
   return { eventId: shift.calendarEventId, event: buildCalendarEvent(shift, workplace) };
 }
 
@@ -46,7 +46,7 @@ async function syncCalendarEvents(
  * the background, and the queue absorbs a failure, which the next export repairs.
  */
 export function requestCalendarSync(serviceContext, affectedShifts) {
-  const shifts = [...indexById(affectedShifts.filter((shift) => shift.calendarEventId)).values()];
+  const shifts = deduplicateById(affectedShifts.filter((shift) => shift.calendarEventId));
   if (shifts.length === 0) return;
   serviceContext.enqueueCalendarTask(async () => {
     if ((await serviceContext.deviceCalendar.permissionStatus()) !== 'granted') return;

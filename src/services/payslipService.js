@@ -18,12 +18,9 @@ async function readWorkplacePayslips(connection, { workplaceId, paymentDate, wor
   const paymentRange = { startDate: paymentDate, endDate: paymentDate };
   const payslips = await listRelatedPayslips(connection, {
     paymentRange,
-    workRange: workRange ?? paymentRange,
+    workRange,
   });
-  return payslips.filter(
-    (payslip) =>
-      payslip.workplaceId === workplaceId && (workRange || payslip.paymentDate === paymentDate),
-  );
+  return payslips.filter((payslip) => payslip.workplaceId === workplaceId);
 }
 
 async function readPayslipEntries(connection, { workplace, statements, paymentDate, generateId }) {

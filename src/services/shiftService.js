@@ -7,8 +7,10 @@ import {
   listShiftsInRange,
   listShiftsOnDates,
 } from '../database/shiftRepository';
+import { findWorkplace } from '../database/workplaceRepository';
 import { getOverlapSearchRange } from '../domain/conflicts';
 import { MAX_DATE, toDateString } from '../domain/date';
+import { getRate } from '../domain/rates';
 import { createDefaultPreset, createShift } from '../domain/shift';
 import { commitShiftChanges, runShiftTransaction } from './shiftChangeService';
 
@@ -18,6 +20,15 @@ const RECENT_SHIFT_LIMIT = 40;
 async function readDefaultDate(connection, { startDate, endDate }) {
   const freeDate = await findFirstDateWithoutShift(connection, startDate);
   return freeDate < endDate ? freeDate : endDate;
+}
+
+/** A `wageOverride` is per hour or per day, so it is not copied across a change of wage type. */
+async function dropInvalidWageOverride(connection, shift, sourceShift) {
+  if (shift.wageOverride === null) return shift;
+  const workplace = await findWorkplace(connection, shift.workplaceId);
+  const hasSameWageType =
+    getRate(workplace, shift.date).wageType === getRate(workplace, sourceShift.date).wageType;
+  return hasSameWageType ? shift : { ...shift, wageOverride: null };
 }
 
 /**
@@ -49,7 +60,7 @@ export function loadShiftDraft(
       templateId: lastShift?.templateId ?? null,
       updatedAt: now.toISOString(),
     });
-    return { shift, recentShifts };
+    return { shift: await dropInvalidWageOverride(connection, shift, lastShift), recentShifts };
   });
 }
 

@@ -30,10 +30,10 @@ async function readInitialPeriodDate(connection, workplace, today) {
   return (await findLatestShift(connection, workplace.id))?.date ?? today;
 }
 
-async function readPayPeriod(connection, workplace, { cursorDate, today }) {
+async function readPayPeriod(connection, workplace, { cursorDate, paidFromDate, today }) {
   const period = getPayPeriod(
     workplace,
-    cursorDate ?? (await readInitialPeriodDate(connection, workplace, today)),
+    cursorDate ?? (await readInitialPeriodDate(connection, workplace, paidFromDate ?? today)),
   );
   const statement = buildStatement(
     workplace,
@@ -53,9 +53,10 @@ async function readPayPeriod(connection, workplace, { cursorDate, today }) {
   };
 }
 
-async function readPaymentMonth(connection, workplaces, { cursorDate, today }) {
+async function readPaymentMonth(connection, workplaces, { cursorDate, paidFromDate, today }) {
   const date =
     cursorDate ??
+    paidFromDate ??
     (await readUpcomingPaydays(connection, workplaces, today)).nextPayday?.paymentDate;
   const range = getMonthRange(getMonth(date ?? today));
   const statements = (await readPaydays(connection, workplaces, range)).flatMap(
@@ -80,7 +81,8 @@ function resolveWorkplaceId(workplaces, requestedId) {
 }
 
 /**
- * Resolves to the summary page that contains `cursorDate`, or to the initial page when it is null.
+ * Resolves to the summary page that contains `cursorDate`. Without it, the page is the current
+ * month, or the first one paid from the optional `paidFromDate` or from today.
  * `mode` is `payPeriod` or `calendarMonth`. The page's `kind` says what its `range` holds: work
  * dates for `calendarMonth` and `payPeriod`, and payment dates for `paymentMonth`, which serves
  * several workplaces. `previousDate` and `nextDate` are the cursors of the adjacent pages, or null.

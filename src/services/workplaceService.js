@@ -1,17 +1,23 @@
 import { deleteRotationsWithoutWorkingDay } from '../database/rotationRepository';
 import { getSettings } from '../database/settingsRepository';
 import {
-  countShiftsInRange,
   listExportedShifts,
   listFutureShifts,
+  listShiftsInRange,
+  listShiftsWithWageOverride,
+  upsertShifts,
 } from '../database/shiftRepository';
+import { listTemplates, upsertTemplates } from '../database/templateRepository';
 import {
   deleteWorkplaceById,
+  findWorkplace,
   getWorkplaceUsage,
   listWorkplaces,
   upsertWorkplaces,
 } from '../database/workplaceRepository';
-import { MAX_DATE } from '../domain/date';
+import { ALL_DATES, MAX_DATE } from '../domain/date';
+import { getRate } from '../domain/rates';
+import { calculateShiftPay } from '../domain/shiftPay';
 import { toWallClock } from '../domain/time';
 import { createWorkplaceDraft } from '../domain/workplace';
 import { requestCalendarSync } from './deviceCalendarService';
@@ -56,18 +62,40 @@ export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceI
   });
 }
 
-/** Resolves to an object from each of `startDates` to the count of shifts on or after it. */
-export function loadShiftCountsFromDates({ database }, { workplaceId, startDates }) {
+/** Resolves to the date of each shift whose pay would change if `workplace` were saved. */
+export function loadRepricedShiftDates({ database }, workplace) {
   return database.runQuery(async (connection) => {
-    const shiftCounts = {};
-    for (const startDate of startDates)
-      shiftCounts[startDate] = await countShiftsInRange(
-        connection,
-        { startDate, endDate: MAX_DATE },
-        workplaceId,
-      );
-    return shiftCounts;
+    const storedWorkplace = await findWorkplace(connection, workplace.id);
+    const shifts = await listShiftsInRange(connection, ALL_DATES, workplace.id);
+    return shifts
+      .filter(
+        (shift) =>
+          calculateShiftPay(shift, workplace).total !==
+          calculateShiftPay(shift, storedWorkplace).total,
+      )
+      .map((shift) => shift.date);
   });
+}
+
+/** A `wageOverride` is per hour or per day, so it is cleared where the wage type changes under it. */
+async function clearInvalidWageOverrides(connection, storedWorkplace, workplace) {
+  function clearOverrides(presets) {
+    return presets
+      .filter(
+        ({ date = MAX_DATE }) =>
+          getRate(storedWorkplace, date).wageType !== getRate(workplace, date).wageType,
+      )
+      .map((preset) => ({ ...preset, wageOverride: null }));
+  }
+
+  const templates = (await listTemplates(connection)).filter(
+    ({ workplaceId }) => workplaceId === workplace.id,
+  );
+  await upsertTemplates(connection, clearOverrides(templates));
+  await upsertShifts(
+    connection,
+    clearOverrides(await listShiftsWithWageOverride(connection, workplace.id)),
+  );
 }
 
 /** Inserts or updates `workplace` and resolves to `{ changes, inverseChanges }`. */
@@ -76,16 +104,18 @@ export async function saveWorkplace(serviceContext, { workplace, deletesFutureSh
   const { changes, inverseChanges, renamedShifts } = await runShiftTransaction(
     serviceContext,
     async (connection) => {
-      const isRenamed = (await listWorkplaces(connection)).some(
-        ({ id, name }) => id === workplace.id && name !== workplace.name,
-      );
+      const storedWorkplace = (await findWorkplace(connection, workplace.id)) ?? workplace;
       await upsertWorkplaces(connection, [workplace]);
+      await clearInvalidWageOverrides(connection, storedWorkplace, workplace);
       const deletedShifts = deletesFutureShifts
         ? await listFutureShifts(connection, workplace.id, now)
         : [];
       return {
         changes: { upsertedShifts: [], deletedShifts },
-        renamedShifts: isRenamed ? await listExportedShifts(connection, workplace.id) : [],
+        renamedShifts:
+          storedWorkplace.name === workplace.name
+            ? []
+            : await listExportedShifts(connection, workplace.id),
       };
     },
   );

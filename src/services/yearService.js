@@ -2,7 +2,7 @@ import { listRelatedPayslips } from '../database/payslipRepository';
 import { getSettings } from '../database/settingsRepository';
 import { listWorkplaces } from '../database/workplaceRepository';
 import { calculateAnnualIncome, convertAmountToHours } from '../domain/annualIncome';
-import { getYearRange, splitDate } from '../domain/date';
+import { getYearRange } from '../domain/date';
 import { getWorkRange } from '../domain/paydays';
 import { readPaydays } from './paydayService';
 
@@ -13,7 +13,7 @@ export async function readAnnualIncome(connection, { year, today, workplaces, se
   );
   const payslips = await listRelatedPayslips(connection, {
     paymentRange,
-    workRange: getWorkRange(statements) ?? paymentRange,
+    workRange: getWorkRange(statements),
   });
   return calculateAnnualIncome({ year, today, statements, payslips, workplaces, settings });
 }
@@ -28,13 +28,13 @@ export function loadYear({ database }, { year, today }) {
       workplaces,
       settings: await getSettings(connection),
     });
-    const canWorkMore = income.remainingAmount > 0 && year >= splitDate(today).year;
-    const rateDate = income.lastShiftDate > today ? income.lastShiftDate : today;
+    const { remainingAmount } = income;
     return {
       ...income,
-      remainingHours: canWorkMore
-        ? convertAmountToHours(income.remainingAmount, workplaces, rateDate)
-        : [],
+      remainingHours:
+        remainingAmount > 0
+          ? convertAmountToHours(remainingAmount, workplaces, { year, today })
+          : [],
     };
   });
 }

@@ -1,5 +1,6 @@
 import { buildPayslip, buildShift, buildWorkplace } from '../../test/builders';
 import { createTestContext } from '../../test/testAdapters';
+import { startRateOn } from '../domain/rateHistory';
 import { loadYear } from './yearService';
 
 async function loadIncome(records, year = 2027) {
@@ -49,4 +50,22 @@ it.each([
   const settings = { annualIncomeLimit: 100_000, otherIncomeByYear: { 2027: otherIncome } };
 
   expect((await loadIncome({ settings })).isNearLimit).toBe(expected);
+});
+
+it('converts what is left into hours at the wage of a scheduled raise', async () => {
+  const workplaces = [startRateOn(buildWorkplace({ wage: 1500 }), buildWorkplace(), '2027-10-01')];
+
+  const { remainingHours } = await loadIncome({
+    workplaces,
+    shifts: [],
+    settings: { annualIncomeLimit: 150_000 },
+  });
+
+  expect(remainingHours).toMatchObject([{ hours: 100 }]);
+});
+
+it('offers no hours for a year whose work is over', async () => {
+  expect(
+    (await loadIncome({ settings: { annualIncomeLimit: 150_000 } }, 2026)).remainingHours,
+  ).toEqual([]);
 });

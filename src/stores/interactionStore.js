@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 export const useInteractionStore = create(() => ({ openDialogCount: 0, isSuppressingTaps: false }));
 

@@ -51,6 +51,7 @@ describe('acceptance check 12: deleting a workplace deletes its shifts', () => {
     await pressButton('Delete');
     await openTab(tabName);
 
+    expect(screen.getAllByText(/^No shifts/)[0]).toBeOnTheScreen();
     expect(listShiftButtons()).toHaveLength(0);
   });
 });

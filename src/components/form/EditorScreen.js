@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { FormScreen } from './FormScreen';
 export function EditorScreen({ form, isComplete, onSubmit, children, ...formScreenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -20,8 +21,8 @@ export function EditorScreen({ form, isComplete, onSubmit, children, ...formScre
   usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
   // Navigates from an effect, after the render in which `usePreventRemove` stops blocking.
   useEffect(() => {
-    if (isComplete && navigation.isFocused()) navigation.goBack();
-  }, [isComplete, navigation]);
+    if (isComplete && isFocused) navigation.goBack();
+  }, [isComplete, isFocused, navigation]);
 
   function handleSubmit() {
     if (!isComplete) onSubmit();

@@ -68,7 +68,7 @@ export function MorePayOptions({
           {preset.breakMin !== 0 && <BreakStartField defaultTime={preset.start} />}
           <YenField
             name="flatAllowance"
-            label={t('pay.parts.flatAllowance')}
+            label={t('payOptions.flatAllowance')}
             helpText={t('payOptions.flatAllowanceHelp')}
           />
           {includesWage && <WageOverrideField rate={rate} />}

@@ -1,6 +1,7 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changePresetWorkplace } from '../../domain/shift';
+import { pickFields } from '../../domain/collections';
+import { createDefaultPreset, DEFAULT_EMPLOYER_TERMS } from '../../domain/shift';
 import { isOvernight } from '../../domain/shiftTime';
 import { TimeField } from '../form/DateTimeField';
 import { NumberField } from '../form/NumberField';
@@ -21,18 +22,24 @@ export function toWorkplaceOption({ id, name, color }) {
 export function WorkplaceField({ workplaces }) {
   const { t } = useTranslation();
   const form = useFormContext();
-  const { defaultValues } = useFormState();
+  const { defaultValues, touchedFields } = useFormState();
   const options = workplaces
     .filter(({ id, archived }) => !archived || id === defaultValues.workplaceId)
     .map(toWorkplaceOption);
 
+  // Terms that were loaded for the previous workplace are reset; typed ones are kept.
   function changeWorkplace(workplaceId) {
     if (workplaceId === form.getValues('workplaceId')) return;
-    // The break keeps its text, which may not be a number yet.
-    const { breakMin, ...values } = toPresetFormValues(
-      changePresetWorkplace(form.getValues(), workplaceId),
+    const resetFields = Object.keys(DEFAULT_EMPLOYER_TERMS).filter(
+      (fieldName) => !touchedFields[fieldName],
     );
-    setFormValues(form, values);
+    setFormValues(
+      form,
+      pickFields(toPresetFormValues(createDefaultPreset(workplaceId)), [
+        'workplaceId',
+        ...resetFields,
+      ]),
+    );
   }
 
   return (

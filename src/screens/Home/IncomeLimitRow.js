@@ -15,7 +15,7 @@ export function IncomeLimitRow({ year, remainingAmount }) {
     <RowCard>
       <ListRow
         icon="gauge-full"
-        iconColor="tertiary"
+        iconColor={remainingAmount < 0 ? 'error' : 'tertiary'}
         title={title}
         titleVariant="bodyMedium"
         onPress={() => navigation.navigate('Year')}

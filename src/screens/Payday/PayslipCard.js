@@ -10,6 +10,7 @@ import { joinDetails } from '../../formatters/text';
 import { formatYen } from '../../formatters/yen';
 
 function getRowProps({ payslip, workplace, estimate, isStored }, t) {
+  const isBelowEstimate = payslip.totalAmount < estimate.total;
   const subject = joinDetails(workplace.name, formatDateRange(payslip, t));
   if (!isStored)
     return {
@@ -19,8 +20,8 @@ function getRowProps({ payslip, workplace, estimate, isStored }, t) {
       description: subject,
     };
   return {
-    icon: 'file-document-check-outline',
-    iconColor: 'secondary',
+    icon: isBelowEstimate ? 'file-document-alert-outline' : 'file-document-check-outline',
+    iconColor: isBelowEstimate ? 'tertiary' : 'secondary',
     title: t('payslip.amount', { amount: formatYen(payslip.totalAmount) }),
     description: `${formatPayslipDifference(payslip.totalAmount, estimate.total, t)}\n${subject}`,
   };

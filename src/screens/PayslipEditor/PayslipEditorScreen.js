@@ -4,6 +4,7 @@ import { ValueRow } from '../../components/Amount';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DeleteAction } from '../../components/DeleteAction';
+import { DateField } from '../../components/form/DateTimeField';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { YenField } from '../../components/form/NumberField';
 import { useRecordForm } from '../../components/form/useRecordForm';
@@ -11,7 +12,7 @@ import { SPACING } from '../../constants/tokens';
 import { parseNumberInput } from '../../domain/numberInput';
 import { incomeSchema } from '../../domain/schemas/fields';
 import { payslipSchema } from '../../domain/schemas/payslip';
-import { formatDate, formatDateRange } from '../../formatters/date';
+import { formatDateRange } from '../../formatters/date';
 import { formatPayslipDifference } from '../../formatters/payslip';
 import { formatYen } from '../../formatters/yen';
 import { useDeletePayslip, useSavePayslip } from '../../hooks/usePayday';
@@ -72,7 +73,7 @@ export function PayslipEditorScreen({ route }) {
     >
       <Card title={workplace.name} gap={SPACING.xs}>
         <ValueRow label={t('payslip.period')} value={formatDateRange(payslip, t)} />
-        <ValueRow label={t('payday.title')} value={formatDate(payslip.paymentDate, t)} />
+
         <ValueRow
           label={t('payslip.estimate')}
           value={formatYen(estimate.total)}
@@ -90,6 +91,7 @@ export function PayslipEditorScreen({ route }) {
           label={t('payslip.transportAmount')}
           helpText={t('payslip.transportAmountHelp')}
         />
+        <DateField name="paymentDate" label={t('payslip.paymentDate')} />
       </Card>
     </EditorScreen>
   );

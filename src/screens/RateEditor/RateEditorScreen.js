@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { DeleteAction } from '../../components/DeleteAction';
 import { DateField } from '../../components/form/DateTimeField';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { useRecordForm } from '../../components/form/useRecordForm';
+import { IconAction } from '../../components/IconAction';
 import { PremiumsCard } from '../../components/workplaceForm/PremiumsCard';
+import { RepricingDialog } from '../../components/workplaceForm/RepricingDialog';
 import {
   parseRateFormValues,
   toRateFormValues,
@@ -12,7 +14,7 @@ import {
 import { WageFields } from '../../components/workplaceForm/WageFields';
 import { createEarlierRateSchema } from '../../domain/schemas/workplace';
 import { formatWage } from '../../formatters/workplace';
-import { useDeleteEarlierRate, useSaveWorkplace } from '../../hooks/useWorkplaces';
+import { useSaveWorkplace } from '../../hooks/useWorkplaces';
 
 /** Route parameters: the stored `workplace` and the `rateIndex` into its `rateHistory`. */
 export function RateEditorScreen({ route }) {
@@ -21,40 +23,48 @@ export function RateEditorScreen({ route }) {
   const initialRate = workplace.rateHistory[rateIndex];
   const followingRate = workplace.rateHistory[rateIndex + 1] ?? workplace;
   const saveMutation = useSaveWorkplace();
-  const deleteMutation = useDeleteEarlierRate();
+  const [confirmation, setConfirmation] = useState(null);
   const form = useRecordForm({
     schema: createEarlierRateSchema(workplace.rateHistory, rateIndex),
     toRecord: (values) => parseRateFormValues(values, initialRate),
     defaultValues: toRateFormValues(initialRate),
   });
 
-  function saveRate(editedRate) {
+  function requestEdit(editedRate) {
     const rateHistory = workplace.rateHistory.map((rate, index) =>
       index === rateIndex ? editedRate : rate,
     );
-    saveMutation.mutate({ workplace: { ...workplace, rateHistory } });
+    setConfirmation({
+      title: t('rate.editConfirmTitle'),
+      workplace: { ...workplace, rateHistory },
+    });
   }
 
-  function deleteRate() {
+  function requestDeletion() {
     const rateHistory = workplace.rateHistory.filter((rate, index) => index !== rateIndex);
-    deleteMutation.mutate({ workplace: { ...workplace, rateHistory } });
+    setConfirmation({
+      title: t('rate.deleteTitle'),
+      message: t('rate.deleteMessage', { wage: formatWage(followingRate, t) }),
+      confirmLabel: t('common.delete'),
+      workplace: { ...workplace, rateHistory },
+    });
   }
 
   return (
     <EditorScreen
       title={t('rate.editTitle')}
       rightAction={
-        <DeleteAction
+        <IconAction
+          icon="trash-can-outline"
+          color="error"
           label={t('rate.delete')}
-          title={t('rate.deleteTitle')}
-          message={t('rate.deleteMessage', { wage: formatWage(followingRate, t) })}
-          onConfirm={deleteRate}
+          onPress={requestDeletion}
         />
       }
       form={form}
-      onSubmit={form.handleSubmit(saveRate)}
+      onSubmit={form.handleSubmit(requestEdit)}
       submitError={saveMutation.error}
-      isComplete={saveMutation.isSuccess || deleteMutation.isSuccess}
+      isComplete={saveMutation.isSuccess}
     >
       <Card title={workplace.name}>
         <DateField
@@ -65,6 +75,13 @@ export function RateEditorScreen({ route }) {
         <WageFields />
       </Card>
       <PremiumsCard />
+      {confirmation && (
+        <RepricingDialog
+          {...confirmation}
+          onConfirm={(editedWorkplace) => saveMutation.mutate({ workplace: editedWorkplace })}
+          onClose={() => setConfirmation(null)}
+        />
+      )}
     </EditorScreen>
   );
 }

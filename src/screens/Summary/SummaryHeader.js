@@ -26,6 +26,13 @@ function formatBanner({ kind, range }, t, today) {
   return { title: month, subtitle: t('summary.worked', { range: formatDateRange(range, t) }) };
 }
 
+/** Returns the `loadSummary` parameters that show the month of `summary` for another workplace. */
+function getMonthPosition({ kind, range }, today) {
+  if (kind === 'calendarMonth') return { cursorDate: range.startDate };
+  const paymentMonth = getMonth(range.paymentDate ?? range.startDate);
+  return { paidFromDate: paymentMonth === getMonth(today) ? null : `${paymentMonth}-01` };
+}
+
 export function SummaryHeader({ summary, mode, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -50,7 +57,7 @@ export function SummaryHeader({ summary, mode, onChange }) {
               label={name}
               color={color}
               isSelected={id === workplaceId}
-              onPress={() => onChange({ workplaceId: id })}
+              onPress={() => onChange({ workplaceId: id, ...getMonthPosition(summary, today) })}
             />
           ))}
         </ChipRow>

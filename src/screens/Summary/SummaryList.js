@@ -33,7 +33,7 @@ function renderItem({ item }) {
       style={item.isFirst && styles.firstSegment}
     >
       {item.type === 'statement' ? (
-        <StatementRow statement={item.statement} />
+        <StatementRow statement={item.statement} showsAmount={!(item.isFirst && item.isLast)} />
       ) : (
         <ShiftRow pricedShift={item.pricedShift} showsMonth={item.showsMonth} />
       )}

@@ -15,7 +15,7 @@ import { joinDetails } from '../../formatters/text';
 import { formatDuration, formatTimeRange } from '../../formatters/time';
 import { formatYen } from '../../formatters/yen';
 
-export const StatementRow = memo(function StatementRow({ statement }) {
+export const StatementRow = memo(function StatementRow({ statement, showsAmount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { workplace, period, totals } = statement;
@@ -23,7 +23,7 @@ export const StatementRow = memo(function StatementRow({ statement }) {
     <ColorBarRow
       color={workplace.color}
       title={t('summary.payday', { date: formatDate(period.paymentDate, t) })}
-      value={formatYen(totals.total)}
+      value={showsAmount && totals.shiftCount > 0 && formatYen(totals.total)}
       valueColor="secondary"
       description={joinDetails(workplace.name, formatDateRange(period, t))}
       onPress={() => navigation.navigate('Payday', { paymentDate: period.paymentDate })}

@@ -20,9 +20,8 @@ export function SummaryScreen({ navigation }) {
   const [filter, setFilter] = useState({ mode: 'payPeriod', workplaceId: null, cursorDate: null });
   const summaryQuery = useSummary(filter);
 
-  // A cursor means a work date on some pages and a payment date on others, so it never carries over.
   function updateFilter(changedFilter) {
-    setFilter({ ...filter, cursorDate: null, ...changedFilter });
+    setFilter({ ...filter, cursorDate: null, paidFromDate: null, ...changedFilter });
   }
 
   function renderSummary(summary) {

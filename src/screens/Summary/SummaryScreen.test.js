@@ -9,7 +9,7 @@ async function openSummary(options = buildSampleBackup('en')) {
   await openTab('Summary');
 }
 
-it('shows the figures of one workplace’s next paid period', async () => {
+it('shows the amounts of one workplace’s next paid period', async () => {
   await openSummary();
 
   await pressControl('radio', 'Aoba Hospital');
@@ -18,6 +18,13 @@ it('shows the figures of one workplace’s next paid period', async () => {
   for (const amount of ['¥307,800', '¥36,210', '¥18,900', '¥1,350', '¥5,040', '¥10,920']) {
     expect(screen.getByText(amount)).toBeOnTheScreen();
   }
+});
+
+it('shows the hours of one workplace’s next paid period', async () => {
+  await openSummary();
+
+  await pressControl('radio', 'Aoba Hospital');
+
   for (const label of ['Hours: 171h', 'Shifts: 21', 'Night hours: 42h', 'Overtime: 3h']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
@@ -36,6 +43,7 @@ it('never mentions a payday in a calendar month', async () => {
 
   await pressControl('radio', 'Calendar month');
 
+  expect(screen.getByText('Worked Apr 1–30')).toBeOnTheScreen();
   expect(screen.queryByText(/payday|paid in/i)).toBeNull();
 });
 
@@ -56,4 +64,13 @@ it('opens a shift in the editor', async () => {
   await pressButton('09:00–17:00');
 
   expect(getButton('Date')).toHaveAccessibilityValue({ text: 'Wed, Mar 10' });
+});
+
+it('keeps the month of payment when a workplace is chosen', async () => {
+  await openSummary();
+  await pressButton('Previous period');
+
+  await pressControl('radio', 'Aoba Hospital');
+
+  expect(screen.getByRole('heading', { name: 'Feb 1–28' })).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import {
 } from '../../domain/rateHistory';
 import { formatDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
-import { useShiftCountsFromDates } from '../../hooks/useWorkplaces';
+import { useRepricedShiftDates } from '../../hooks/useWorkplaces';
 
 const CORRECTION = 'correction';
 
@@ -34,13 +34,14 @@ export function RateChangeDialog({ workplace, previousRate, onConfirm, onDismiss
       ...(isDateChoice && !isInvalidDate ? [choice] : []),
     ]),
   ];
-  const { data: shiftCounts = {} } = useShiftCountsFromDates(workplace.id, [
-    latestStartDate,
-    ...startDates,
-  ]);
+  const { data: repricedDates } = useRepricedShiftDates(workplace);
+  const correctionLabel =
+    latestStartDate > today
+      ? t('rate.correctUpcoming', { date: formatDate(latestStartDate, t, today) })
+      : t('rate.correct');
 
   function renderOption(value, label, startDate) {
-    const count = shiftCounts[startDate];
+    const count = repricedDates?.filter((date) => date >= startDate).length;
     return (
       <OptionRow
         key={value}
@@ -65,7 +66,7 @@ export function RateChangeDialog({ workplace, previousRate, onConfirm, onDismiss
     <>
       <AppDialog
         title={t('rate.changeTitle')}
-        message={t('rate.changeMessage')}
+        message={t(choice === CORRECTION ? 'rate.correctMessage' : 'rate.changeMessage')}
         onDismiss={onDismiss}
         actions={[
           {
@@ -95,7 +96,10 @@ export function RateChangeDialog({ workplace, previousRate, onConfirm, onDismiss
           />
         )}
         <Separator />
-        {renderOption(CORRECTION, t('rate.correct'), latestStartDate)}
+        {renderOption(CORRECTION, correctionLabel, latestStartDate)}
+        {workplace.wageType !== previousRate.wageType && (
+          <Notice tone="primary" message={t('rate.clearsOverrides')} />
+        )}
       </AppDialog>
       {isPickingDate && (
         <DateTimeDialog

@@ -67,7 +67,9 @@ export function WorkplaceForm({ title, initialWorkplace, usage, isStored }) {
       <PayScheduleCard title={t('paySchedule.title')} />
       <PaydayPreviewCard />
       <PremiumsCard />
-      {rateHistory.length > 0 && <EarlierRatesCard workplace={storedWorkplace} />}
+      {rateHistory.length > 0 && (
+        <EarlierRatesCard workplace={storedWorkplace} onSave={saveWorkplace} />
+      )}
       {isStored && (
         <RemovalCard
           workplace={initialWorkplace}

@@ -11,6 +11,11 @@ import { ICON_SIZE, SPACING, UNPAID_OPACITY } from '../../constants/tokens';
 import { formatMonthDay } from '../../formatters/date';
 import { formatYen } from '../../formatters/yen';
 
+function getLimitColor({ remainingAmount, isNearLimit }) {
+  if (remainingAmount < 0) return 'error';
+  return isNearLimit ? 'tertiary' : 'primary';
+}
+
 function formatLimit({ limit, remainingAmount }, t) {
   if (limit === null) return t('year.setLimit');
   return t(remainingAmount < 0 ? 'year.overLimit' : 'year.underLimit', {
@@ -34,10 +39,10 @@ export function IncomeCard({ income, onEdit }) {
     unpaidAmount,
     otherIncome,
     remainingAmount,
-    isNearLimit,
+
     lastShiftDate,
   } = income;
-  const color = isNearLimit ? 'tertiary' : 'primary';
+  const color = getLimitColor(income);
   const editIcon = <AppIcon name="pencil-outline" size={ICON_SIZE.md} color="primary" />;
 
   return (

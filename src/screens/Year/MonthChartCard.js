@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { DotLabel } from '../../components/ColorDot';
 import { layoutStyles } from '../../components/layoutStyles';
 import { MAX_FIXED_FONT_SCALE, SPACING, UNPAID_OPACITY } from '../../constants/tokens';
-import { indexById } from '../../domain/collections';
+import { deduplicateById } from '../../domain/collections';
 import { formatMonthName } from '../../formatters/date';
 
 const MAX_BAR_HEIGHT = 120;
@@ -16,10 +16,10 @@ export function MonthChartCard({ months }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const maxAmount = Math.max(...months.map(({ amount }) => amount));
-  const allShares = months.flatMap(({ shares }) => shares);
-  const workplaces = [...indexById(allShares.map(({ workplace }) => workplace)).values()];
+  const allSegments = months.flatMap(({ segments }) => segments);
+  const workplaces = deduplicateById(allSegments.map(({ workplace }) => workplace));
 
-  function renderShare({ workplace, isPaid, amount }) {
+  function renderSegment({ workplace, isPaid, amount }) {
     const style = {
       height: (amount / maxAmount) * MAX_BAR_HEIGHT,
       backgroundColor: workplace.color,
@@ -32,14 +32,14 @@ export function MonthChartCard({ months }) {
     <Card
       title={t('year.eachMonth')}
       accessory={
-        allShares.some(({ isPaid }) => !isPaid) && (
+        allSegments.some(({ isPaid }) => !isPaid) && (
           <SecondaryText variant="caption">{t('year.unpaidLegend')}</SecondaryText>
         )
       }
       gap={SPACING.sm}
     >
       <View aria-hidden style={styles.chart}>
-        {months.map(({ month, shares }, monthIndex) => (
+        {months.map(({ month, segments }, monthIndex) => (
           <View key={month} style={styles.column}>
             <SecondaryText
               variant="captionSmall"
@@ -48,8 +48,8 @@ export function MonthChartCard({ months }) {
             >
               {formatMonthName(monthIndex + 1, t, 'narrow')}
             </SecondaryText>
-            {shares.length > 0 ? (
-              shares.map(renderShare)
+            {segments.length > 0 ? (
+              segments.map(renderSegment)
             ) : (
               <View style={[styles.segment, { backgroundColor: colors.outlineVariant }]} />
             )}

@@ -10,10 +10,11 @@ import { ListRow } from '../../components/ListRow';
 import { Separator } from '../../components/Separator';
 import { splitDate } from '../../domain/date';
 import { formatDate, formatMonthName } from '../../formatters/date';
+import { joinDetails } from '../../formatters/text';
 import { formatWorkplaceNames } from '../../formatters/workplace';
 import { formatYen } from '../../formatters/yen';
 
-function MonthSection({ amount, paydays }) {
+function MonthSection({ amount, paydays, includesTransport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -44,7 +45,11 @@ function MonthSection({ amount, paydays }) {
             title={formatDate(payday.paymentDate, t)}
             value={formatYen(payday.amount)}
             valueColor="secondary"
-            description={formatWorkplaceNames(payday.workplaces, t)}
+            description={joinDetails(
+              formatWorkplaceNames(payday.workplaces, t),
+              t(payday.hasPayslip ? 'payslip.title' : 'payslip.estimate'),
+              !includesTransport && t('year.transportExcluded'),
+            )}
             onPress={() => navigation.navigate('Payday', { paymentDate: payday.paymentDate })}
             style={layoutStyles.fullCardWidth}
           >
@@ -55,13 +60,13 @@ function MonthSection({ amount, paydays }) {
   );
 }
 
-export function MonthListCard({ months }) {
+export function MonthListCard({ months, includesTransport }) {
   return (
     <RowCard>
       {months.map(({ month, amount, paydays }, index) => (
         <Fragment key={month}>
           {index > 0 && <Separator />}
-          <MonthSection amount={amount} paydays={paydays} />
+          <MonthSection amount={amount} paydays={paydays} includesTransport={includesTransport} />
         </Fragment>
       ))}
     </RowCard>

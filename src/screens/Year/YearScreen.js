@@ -42,7 +42,7 @@ export function YearScreen({ navigation }) {
         {monthsWithPay.length > 0 ? (
           <>
             <MonthChartCard months={months} />
-            <MonthListCard months={monthsWithPay} />
+            <MonthListCard months={monthsWithPay} includesTransport={includesTransport} />
           </>
         ) : (
           <Card>
