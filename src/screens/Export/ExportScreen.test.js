@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeDeviceCalendar } from '../../../dev/deviceCalendar.fake';
+import { buildBackup, buildShift } from '../../../test/builders';
+import {
+  enterForeground,
+  getButton,
+  openExportScreen,
+  pressButton,
+  queryButton,
+  selectOption,
+} from '../../../test/interactions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { listStoredShifts } from '../../../test/testAdapters';
+
+const shift = buildShift();
+
+async function openExport(adapters) {
+  const app = await renderApp({ shifts: [shift], adapters });
+  await openExportScreen();
+  return app;
+}
+
+async function pickEmptyBackup() {
+  const app = await openExport();
+  app.fileStorage.pickedText = JSON.stringify(buildBackup());
+  await pressButton('Restore from a backup');
+  return app;
+}
+
+it('exports the shifts of the payday that opened it', async () => {
+  const { fileStorage } = await renderApp({ shifts: [shift] });
+  await pressButton(/Next payday/);
+  await pressButton('Export');
+
+  await pressButton('Share PDF');
+
+  expect(fileStorage.files).toMatchObject([{ fileName: 'shimebi-2027-03-01_2027-03-31.pdf' }]);
+});
+
+it('offers no export for an empty range', async () => {
+  await openExport();
+
+  await selectOption('Range', 'This month');
+
+  expect(screen.getByText(/No shifts in this range/)).toBeOnTheScreen();
+  expect(getButton('Share CSV')).toBeDisabled();
+});
+
+it('does not start a running export again', async () => {
+  const sharePdf = jest.fn(() => new Promise(() => {}));
+  await openExport({ fileStorage: { sharePdf } });
+
+  await pressButton('Share PDF');
+  await pressButton('Share PDF');
+
+  expect(sharePdf).toHaveBeenCalledTimes(1);
+});
+
+it('explains a refused calendar permission', async () => {
+  await openExport({ deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }) });
+
+  await pressButton('Add to phone calendar');
+
+  expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
+});
+
+it('uses an account calendar after the user agrees', async () => {
+  const { deviceCalendar } = await openExport({
+    deviceCalendar: createFakeDeviceCalendar({ allowsLocalCalendar: false }),
+  });
+  await pressButton('Add to phone calendar');
+
+  await pressButton('Create and sync');
+
+  expect(deviceCalendar.events.size).toBe(1);
+});
+
+it('shows the file’s counts beside the current ones', async () => {
+  await pickEmptyBackup();
+
+  expect(screen.getByLabelText('Shifts: 1 now, 0 after')).toBeOnTheScreen();
+});
+
+it('undoes a restore after a restart', async () => {
+  const app = await pickEmptyBackup();
+  await pressButton('Restore');
+  await restartApp(app);
+  await openExportScreen();
+
+  await pressButton('Undo last restore');
+  await pressButton('Restore');
+
+  expect(await listStoredShifts(app)).toMatchObject([shift]);
+});
+
+describe('Home’s backup reminder', () => {
+  async function changeDataAndReturnOn(dateTime) {
+    const { clock } = await renderApp();
+    await pressButton('Add shift');
+    await pressButton('Save');
+    clock.setDateTime(dateTime);
+    await enterForeground();
+  }
+
+  it('is absent 29 days after a change', async () => {
+    await changeDataAndReturnOn('2027-05-05 12:00');
+
+    expect(screen.getByText('Wednesday, May 5')).toBeOnTheScreen();
+    expect(queryButton('Save a backup')).toBeNull();
+  });
+
+  it.each(['Save a backup', 'Remind me in 30 days'])(
+    'appears after 30 days until "%s" is pressed',
+    async (label) => {
+      await changeDataAndReturnOn('2027-05-06 12:00');
+
+      await pressButton(label);
+
+      expect(queryButton('Save a backup')).toBeNull();
+    },
+  );
+});
