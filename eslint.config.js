@@ -90,7 +90,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', '{scripts,e2e,bench}/**'],
+    files: ['**/*.config.js', '{scripts,plugins,e2e,bench}/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

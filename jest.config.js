@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 // Tests in these directories render nothing, so they run once in Node instead of per platform.
 const LOGIC_DIRECTORIES = ['domain', 'formatters', 'database', 'services', 'i18n'].map(
   (name) => `<rootDir>/src/${name}/`,
@@ -7,6 +9,10 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Notifee's own Jest mock is an ES module.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@notifee|'),
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.js'],

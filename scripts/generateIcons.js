@@ -13,6 +13,7 @@ const ICONS = [
   { name: 'adaptive-background', size: 432, layers: ['background'], scale: 1 },
   { name: 'adaptive-foreground', size: 1024, layers: ['foreground'], scale: SAFE_ZONE_SCALE },
   { name: 'adaptive-monochrome', size: 1024, layers: ['monochrome'], scale: SAFE_ZONE_SCALE },
+  { name: 'notification', size: 96, layers: ['monochrome'], scale: 1.3 },
   { name: 'splash', size: 1024, layers: ['foreground'], scale: 1 },
 ];
 

@@ -1,7 +1,10 @@
+import { createFakeAds } from '../dev/ads.fake';
+import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeClock } from '../dev/clock.fake';
 import { SAMPLE_DATE_TIME } from '../dev/data/sampleBackup';
 import { createFakeDeviceCalendar } from '../dev/deviceCalendar.fake';
 import { createFakeFileStorage } from '../dev/fileStorage.fake';
+import { createFakeNotifier } from '../dev/notifier.fake';
 import { seedDatabase } from '../dev/seedDatabase';
 import { listShiftsInRange } from '../src/database/shiftRepository';
 import { ALL_DATES } from '../src/domain/date';
@@ -27,6 +30,9 @@ export async function createTestAdapters({
     clock: createFakeClock(now),
     generateId: generateTestId,
     fileStorage: createFakeFileStorage(),
+    notifier: createFakeNotifier(),
+    billing: createFakeBilling(),
+    ads: createFakeAds(),
     deviceCalendar: createFakeDeviceCalendar(),
     ...adapters,
   };

@@ -3,6 +3,7 @@ import { getKeyValues, upsertKeyValues } from './statements';
 
 const DEFAULT_DEVICE_STATE = {
   hasCompletedOnboarding: false,
+  hasRequestedPermission: false,
   calendarId: null,
   lastRestoreAt: null,
   // The date of the oldest change without a backup, or of the reminder's last dismissal.

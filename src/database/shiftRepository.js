@@ -47,11 +47,13 @@ export function listFutureShifts(connection, workplaceId, now) {
   ]);
 }
 
-export async function findFirstShiftAfterDate(connection, date) {
-  const [shift] = await selectShifts(connection, 'WHERE date > ? ORDER BY date, start LIMIT 1', [
+/** Returns the first `limit` shifts that start after `time` on `date`. */
+export function listNextShifts(connection, { date, time }, limit) {
+  return selectShifts(connection, 'WHERE (date, start) > (?, ?) ORDER BY date, start LIMIT ?', [
     date,
+    time,
+    limit,
   ]);
-  return shift ?? null;
 }
 
 const MOST_RECENTLY_SAVED = `workplaceId NOT IN (SELECT id FROM workplaces WHERE archived)

@@ -37,10 +37,10 @@ export function parseTimestamp(timestamp) {
   return toWallClock(parseISO(timestamp));
 }
 
-/** Returns the `Date` at which the local clock shows `time` on `date`, plus `offsetMin` wall-clock minutes. */
-export function toInstant(date, time, offsetMin = 0) {
+/** Returns the `Date` at which the local clock shows `time` on `date`. */
+export function toInstant(date, time) {
   const { year, month, day } = splitDate(date);
-  return new Date(year, month - 1, day, 0, toMinuteOfDay(time) + offsetMin);
+  return new Date(year, month - 1, day, 0, toMinuteOfDay(time));
 }
 
 /** Returns the wall-clock minutes since 1970-01-01 00:00. */

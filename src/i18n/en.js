@@ -27,6 +27,7 @@ export const en = {
     Work: 'Work',
     Calendar: 'Calendar',
     Summary: 'Summary',
+    Settings: 'Settings',
   },
   date: {
     weekdays: {
@@ -107,6 +108,7 @@ export const en = {
     pickerFailed: 'Couldn’t open the picker. Try again.',
     saveFailed: 'Couldn’t save. What you entered is still here.',
     writeFailed: 'That didn’t work. Nothing was changed.',
+    sectionFailed: 'Couldn’t load this. Nothing was lost.',
   },
   discard: {
     title: 'Discard your changes?',
@@ -483,7 +485,6 @@ export const en = {
     archivedWorkplace:
       'Days at an archived workplace are left off. Choose a workplace to include them.',
     preview: 'Preview',
-    previewFailed: 'Couldn’t load the preview. Nothing was changed.',
     conflicts_one: '{{count}} conflict',
     conflicts_other: '{{count}} conflicts',
     noConflicts: 'No conflicts',
@@ -758,5 +759,78 @@ export const en = {
       backupOverlappingShifts: 'Two shifts at one workplace overlap on {{date}}.',
       backupOverlappingPayslips: 'Two payslips from one workplace both cover {{date}}.',
     },
+  },
+  reminder: {
+    shiftTitle: 'Shift at {{name}}',
+    channels: {
+      shift: 'Shift reminders',
+      payday: 'Payday reminders',
+    },
+  },
+  settings: {
+    reminders: 'Reminders',
+    shiftLead: 'Before a shift',
+    shiftLeads: {
+      0: 'Off',
+      30: '30 minutes',
+      60: '1 hour',
+      120: '2 hours',
+      1440: '1 day',
+    },
+    paydayReminder: 'On payday',
+    paydayReminderTime: 'Payday reminder time',
+    enableInSystem: 'Enable in system settings',
+    general: 'General',
+    language: 'Language',
+    locales: {
+      system: 'System',
+      en: 'English',
+      ja: '日本語',
+    },
+    theme: 'Theme',
+    themes: {
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    firstDayOfWeek: 'Week starts on',
+    forNewWorkplaces: 'For new workplaces',
+    yourData: 'Your data',
+  },
+  permissions: {
+    title: 'Permissions',
+    notifications: 'Notifications',
+    exactAlarms: 'Exact alarms',
+    exactAlarmsHelp: 'Without it, reminders can be an hour late or more',
+    calendar: 'Calendar',
+    statuses: {
+      granted: 'Allowed',
+      denied: 'Off',
+      undetermined: 'Not asked yet',
+    },
+  },
+  upgrade: {
+    title: 'Upgrade',
+    description: 'Remove ads with a one-time purchase.',
+    loading: 'Checking the price',
+    purchase: 'Remove ads · {{price}}',
+    purchasing: 'Purchasing',
+    purchased: 'Ads removed',
+    thanks: 'Thank you for supporting Shimebi.',
+    unavailable: "Purchases aren't available right now",
+    purchaseFailed: 'The purchase didn’t go through.',
+    restore: 'Restore purchase',
+    restoreFailed: 'Couldn’t check your purchases.',
+    nothingToRestore: 'No earlier purchase was found',
+  },
+  about: {
+    title: 'About',
+    version: 'Version',
+    privacy: 'Privacy',
+    privacyText:
+      'Shimebi has no account and stores your data on this phone. It sends your data nowhere unless you export or share it. An iPhone’s own device backup can include it.',
+    fontLicence: 'Font licence',
+    fontLicenceText:
+      'M PLUS 1p\nCopyright 2016 The M+ Project Authors.\n\nUsed under the SIL Open Font License, Version 1.1 (scripts.sil.org/OFL).',
   },
 };

@@ -27,6 +27,7 @@ export const ja = {
     Work: '勤務先',
     Calendar: 'カレンダー',
     Summary: '集計',
+    Settings: '設定',
   },
   date: {
     weekdays: {
@@ -107,6 +108,7 @@ export const ja = {
     pickerFailed: '選択画面を開けませんでした。もう一度お試しください。',
     saveFailed: '保存できませんでした。入力内容は残っています。',
     writeFailed: '処理できませんでした。データは変更されていません。',
+    sectionFailed: '読み込めませんでした。データは失われていません。',
   },
   discard: {
     title: '変更を破棄しますか？',
@@ -483,7 +485,6 @@ export const ja = {
     archivedWorkplace:
       'アーカイブ済みの勤務先の日は休みになります。登録するには勤務先を選んでください。',
     preview: 'プレビュー',
-    previewFailed: 'プレビューを読み込めませんでした。データは変更されていません。',
     conflicts_one: '重複{{count}}件',
     conflicts_other: '重複{{count}}件',
     noConflicts: '重複なし',
@@ -757,5 +758,78 @@ export const ja = {
       backupOverlappingShifts: '{{date}}に、同じ勤務先のシフトが重なっています。',
       backupOverlappingPayslips: '{{date}}に、同じ勤務先の給与明細の期間が重なっています。',
     },
+  },
+  reminder: {
+    shiftTitle: '{{name}}のシフト',
+    channels: {
+      shift: 'シフトの通知',
+      payday: '給料日の通知',
+    },
+  },
+  settings: {
+    reminders: '通知',
+    shiftLead: 'シフトの前に通知',
+    shiftLeads: {
+      0: 'オフ',
+      30: '30分前',
+      60: '1時間前',
+      120: '2時間前',
+      1440: '1日前',
+    },
+    paydayReminder: '給料日に通知',
+    paydayReminderTime: '給料日の通知時刻',
+    enableInSystem: '端末の設定で通知を許可',
+    general: '一般',
+    language: '言語',
+    locales: {
+      system: '端末に合わせる',
+      en: 'English',
+      ja: '日本語',
+    },
+    theme: 'テーマ',
+    themes: {
+      system: '端末に合わせる',
+      light: 'ライト',
+      dark: 'ダーク',
+    },
+    firstDayOfWeek: '週の始まり',
+    forNewWorkplaces: '新しい勤務先の初期値',
+    yourData: 'データ',
+  },
+  permissions: {
+    title: 'アクセス許可',
+    notifications: '通知',
+    exactAlarms: 'アラームとリマインダー',
+    exactAlarmsHelp: 'オフの間は通知が1時間以上遅れることがあります',
+    calendar: 'カレンダー',
+    statuses: {
+      granted: '許可済み',
+      denied: 'オフ',
+      undetermined: '未設定',
+    },
+  },
+  upgrade: {
+    title: 'アップグレード',
+    description: '1回の購入で、広告が表示されなくなります。',
+    loading: '価格を確認中',
+    purchase: '広告を非表示 · {{price}}',
+    purchasing: '購入手続き中',
+    purchased: '広告は非表示です',
+    thanks: 'ご購入ありがとうございます。',
+    unavailable: '現在は購入できません',
+    purchaseFailed: '購入を完了できませんでした。',
+    restore: '購入を復元',
+    restoreFailed: '購入履歴を確認できませんでした。',
+    nothingToRestore: '復元できる購入はありません',
+  },
+  about: {
+    title: 'このアプリについて',
+    version: 'バージョン',
+    privacy: 'プライバシー',
+    privacyText:
+      'シメビにアカウントはなく、データはこの端末に保存されます。ご自身で出力・共有しない限り、外部には送信しません。iPhone本体のバックアップには含まれることがあります。',
+    fontLicence: 'フォントのライセンス',
+    fontLicenceText:
+      'M PLUS 1p\nCopyright 2016 The M+ Project Authors.\n\nSIL Open Font License, Version 1.1 (scripts.sil.org/OFL) に基づいて使用しています。',
   },
 };

@@ -1,5 +1,5 @@
 import { getSettings } from '../database/settingsRepository';
-import { findFirstShiftAfterDate, listShiftsInRange } from '../database/shiftRepository';
+import { listNextShifts, listShiftsInRange } from '../database/shiftRepository';
 import { listWorkplaces } from '../database/workplaceRepository';
 import { DAYS_PER_WEEK, offsetDate, splitDate } from '../domain/date';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
@@ -13,8 +13,7 @@ async function readNearbyShifts(connection, today) {
     startDate: offsetDate(today, -1),
     endDate: today,
   });
-  const laterShift = await findFirstShiftAfterDate(connection, today);
-  return laterShift ? [...shifts, laterShift] : shifts;
+  return [...shifts, ...(await listNextShifts(connection, { date: today, time: '23:59' }, 1))];
 }
 
 async function readWeek(connection, workplaces, today) {

@@ -8,9 +8,7 @@ import {
   listUpcomingPeriods,
 } from '../domain/paySchedule';
 
-// This many distinct dates span more than two months, which always include a workplace's next two
-// paydays with shifts.
-const SHIFT_DATE_LIMIT = 64;
+const MAX_PERIOD_DAYS = 31;
 
 /** Reads the paydays of `workplaces` in `paymentRange`, and only the shifts that they pay. */
 export async function readPaydays(connection, workplaces, paymentRange) {
@@ -31,22 +29,25 @@ export async function readPayday(connection, workplaces, paymentDate) {
   return payday ?? null;
 }
 
-/** Returns a workplace's upcoming payment dates: those with shifts, and its next recurring one. */
-async function readUpcomingPaymentDates(connection, workplace, today) {
+/**
+ * Reads the distinct dates from `today` on which `workplace` pays for shifts. The result includes
+ * the first `minCount` of them, and can include later ones.
+ */
+export async function readPaymentDatesWithShifts(connection, workplace, { today, minCount }) {
   // With two closings a month, the period that is paid second can be the one that starts first.
-  const upcomingPeriods = listUpcomingPeriods(workplace, today, 2);
-  const { startDate } = getBoundingRange(upcomingPeriods.map((period) => period.startDate));
+  const { startDate } = getBoundingRange(
+    listUpcomingPeriods(workplace, today, 2).map((period) => period.startDate),
+  );
+  const limit = (minCount + 1) * MAX_PERIOD_DAYS;
   const shiftDates = await listShiftDates(connection, {
     workplaceId: workplace.id,
     startDate,
-    limit: SHIFT_DATE_LIMIT,
+    limit,
   });
-  return {
-    recurringDates: hasRecurringPayday(workplace) ? [upcomingPeriods[0].paymentDate] : [],
-    datesWithShifts: listPeriodsContainingDates(workplace, shiftDates)
-      .map((period) => period.paymentDate)
-      .filter((paymentDate) => paymentDate >= today),
-  };
+  const paymentDates = listPeriodsContainingDates(workplace, shiftDates).map(
+    (period) => period.paymentDate,
+  );
+  return [...new Set(paymentDates)].filter((paymentDate) => paymentDate >= today);
 }
 
 /**
@@ -54,12 +55,14 @@ async function readUpcomingPaymentDates(connection, workplace, today) {
  * `followingPayday`, the first later payday that has shifts. Either can be null.
  */
 export async function readUpcomingPaydays(connection, workplaces, today) {
-  const recurringDates = [];
+  const recurringDates = workplaces
+    .filter(hasRecurringPayday)
+    .map((workplace) => listUpcomingPeriods(workplace, today, 1)[0].paymentDate);
   const datesWithShifts = [];
   for (const workplace of workplaces) {
-    const paymentDates = await readUpcomingPaymentDates(connection, workplace, today);
-    recurringDates.push(...paymentDates.recurringDates);
-    datesWithShifts.push(...paymentDates.datesWithShifts);
+    datesWithShifts.push(
+      ...(await readPaymentDatesWithShifts(connection, workplace, { today, minCount: 2 })),
+    );
   }
 
   const [nextDate] = [...recurringDates, ...datesWithShifts].sort();

@@ -7,5 +7,6 @@ export function createServiceContext({ openDatabase, ...otherAdapters }) {
     ...otherAdapters,
     database: createDatabase(openDatabase),
     enqueueCalendarTask: createTaskQueue(),
+    enqueueReminderTask: createTaskQueue(),
   };
 }

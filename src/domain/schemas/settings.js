@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 import { createIntegerSchema, incomeSchema, timeSchema, timestampSchema } from './fields';
 
-const SHIFT_LEAD_MINUTES = [0, 30, 60, 120, 1440];
-const LOCALES = ['system', 'en', 'ja'];
-const THEMES = ['system', 'light', 'dark'];
+export const SHIFT_LEAD_MINUTES = [0, 30, 60, 120, 1440];
+export const LOCALES = ['system', 'en', 'ja'];
+export const THEMES = ['system', 'light', 'dark'];
 
 export const settingsSchema = z.object({
   shiftLeadMin: z.number().refine((leadMin) => SHIFT_LEAD_MINUTES.includes(leadMin), 'required'),
