@@ -7,9 +7,12 @@ import { fileStorage } from '../src/adapters/fileStorage';
 import { generateId } from '../src/adapters/generateId';
 import { openDatabase } from '../src/adapters/openDatabase';
 import { openSystemSettings } from '../src/adapters/openSystemSettings';
+import { createFakeAds } from './ads.fake';
+import { createFakeBilling } from './billing.fake';
 import { browserFileStorage } from './browserFileStorage';
 import { FakeDateTimePicker } from './DateTimePicker.fake';
 import { createFakeDeviceCalendar } from './deviceCalendar.fake';
+import { createFakeNotifier } from './notifier.fake';
 import { getScenarioAdapters } from './scenarios';
 
 const isBrowser = Platform.OS === 'web';
@@ -27,6 +30,9 @@ const adapters = {
   openDatabase,
   clock,
   generateId,
+  notifier: createFakeNotifier(),
+  billing: createFakeBilling(),
+  ads: createFakeAds(),
   deviceCalendar: createFakeDeviceCalendar(),
   ...(isBrowser ? browserAdapters : { DateTimePicker, fileStorage, openSystemSettings }),
   ...(scenarioName && getScenarioAdapters(scenarioName)),

@@ -1,12 +1,15 @@
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { billing } from '../src/adapters/billing';
 import { updateDeviceState } from '../src/database/deviceStateRepository';
 import { resolveLanguage } from '../src/i18n';
+import { createFakeBilling } from './billing.fake';
 import { createFakeClock } from './clock.fake';
 import { buildLargeBackup } from './data/largeBackup';
 import { buildMaxContentBackup } from './data/maxContentBackup';
 import { buildSampleBackup, SAMPLE_DATE_TIME } from './data/sampleBackup';
 import { createFakeDeviceCalendar } from './deviceCalendar.fake';
+import { createFakeNotifier } from './notifier.fake';
 import { seedDatabase } from './seedDatabase';
 import { injectWriteFailure } from './writeFailure';
 
@@ -42,7 +45,13 @@ const SCENARIOS = {
     openDatabase: () => openSeededDatabase((language) => buildLargeBackup(language, 30_000)),
   },
   'backup-overdue': { openDatabase: openOverdueBackupDatabase },
-  'permission-denied': { deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }) },
+  'purchase-error': { billing: createFakeBilling({ purchase: 'error', restore: 'error' }) },
+  'purchase-slow': { billing: createFakeBilling({ delayMs: 5000 }) },
+  'purchase-unavailable': { billing },
+  'permission-denied': {
+    notifier: createFakeNotifier({ permission: 'denied', exactAlarms: 'denied' }),
+    deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }),
+  },
   'account-calendar': { deviceCalendar: createFakeDeviceCalendar({ allowsLocalCalendar: false }) },
   'write-failure': { openDatabase: openUnwritableDatabase },
   'open-failure': {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /** Renders `children(query.data)`, a failure with Retry, or nothing during the first load. */
@@ -18,4 +19,17 @@ export function QueryContent({ query, children }) {
     );
   }
   return query.data === undefined ? null : children(query.data);
+}
+
+/** The failure state of a query that serves only part of a screen. */
+export function QueryFailureNotice({ query }) {
+  const { t } = useTranslation();
+  if (!query.isError) return null;
+  return (
+    <Notice
+      tone="error"
+      message={t('errors.sectionFailed')}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
 }

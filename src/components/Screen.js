@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/tokens';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { AdSlot } from './AdSlot';
 import { AppText } from './AppText';
 import { FloatingAction } from './FloatingAction';
 import { layoutStyles } from './layoutStyles';
@@ -18,6 +19,7 @@ export function Screen({
   actionWidth = MIN_TOUCH_SIZE,
   floatingAction,
   footer,
+  hasAdSlot = false,
   children,
 }) {
   const bottomInset = useBottomInset();
@@ -41,6 +43,7 @@ export function Screen({
         </View>
       </View>
       {footer}
+      {hasAdSlot && <AdSlot />}
     </PageBackground>
   );
 }

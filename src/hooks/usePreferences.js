@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { loadPreferences, saveSettings } from '../services/preferenceService';
-import { useServiceMutation } from './useServiceMutation';
+import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
 import { showWriteSuccess } from './useUndo';
 
+export const PREFERENCES_QUERY_NAME = 'preferences';
+
 export function usePreferencesQuery() {
-  return useServiceQuery('preferences', loadPreferences);
+  return useServiceQuery(PREFERENCES_QUERY_NAME, loadPreferences);
 }
 
 /** Returns `{ settings, deviceState }`, which `App` loads before it renders any screen. */
@@ -16,4 +18,9 @@ export function usePreferences() {
 export function useSaveSettings() {
   const { t } = useTranslation();
   return useServiceMutation(saveSettings, { onSuccess: () => showWriteSuccess(t('common.saved')) });
+}
+
+/** For a control that applies at once, without a form. */
+export function useChangeSettings() {
+  return useActionMutation(saveSettings);
 }

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServiceContext } from '../contexts/ServiceContext';
+import { requestReminderSync } from '../stores/reminderSyncStore';
 import { clearSnackbars, showSnackbar } from '../stores/snackbarStore';
 
 /**
@@ -37,6 +38,7 @@ export function useServiceMutation(writeData, { onSuccess, ...otherCallbacks } =
       // An Undo is valid only for the state that directly followed its change.
       if (!result?.isUnchanged) clearSnackbars();
       await queryClient.invalidateQueries();
+      requestReminderSync();
       onSuccess?.(result, input);
     },
     ...otherCallbacks,

@@ -21,10 +21,11 @@ export function useServiceQuery(queryName, loadData, parameters, queryOptions) {
 }
 
 /** A query for what a screen displays. After a commit, a hidden screen reloads on its next focus. */
-export function useScreenQuery(queryName, loadData, parameters) {
+export function useScreenQuery(queryName, loadData, parameters, queryOptions) {
   return useServiceQuery(queryName, loadData, parameters, {
     subscribed: useIsFocused(),
     gcTime: SCREEN_CACHE_TIMEOUT_MS,
+    ...queryOptions,
   });
 }
 

@@ -47,7 +47,12 @@ export function RootNavigator() {
           {deviceState.hasCompletedOnboarding ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+              {/* With an id, a pressed reminder opens a second editor instead of replacing unsaved input. */}
+              <Stack.Screen
+                name="ShiftEditor"
+                component={ShiftEditorScreen}
+                getId={({ params }) => params?.shiftId}
+              />
               <Stack.Screen name="Payday" component={PaydayScreen} />
               <Stack.Screen name="WorkplaceEditor" component={WorkplaceEditorScreen} />
               <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />

@@ -12,6 +12,7 @@ const TAB_ICONS = {
   Calendar: 'calendar-month',
   Summary: 'chart-box',
   Work: 'briefcase',
+  Settings: 'cog',
 };
 
 function Tab({ routeName, isActive, onPress }) {

@@ -37,7 +37,7 @@ export function CalendarScreen() {
   );
 
   return (
-    <Screen {...headerProps} footer={pinsTemplates && footer}>
+    <Screen hasAdSlot {...headerProps} footer={pinsTemplates && footer}>
       <QueryContent query={monthQuery}>
         {(calendarMonth) => (
           <ScreenScrollView hasBottomClearance>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { QueryFailureNotice } from '../../components/QueryContent';
 import { TaskRow } from '../../components/TaskRow';
 import { SPACING } from '../../constants/tokens';
 import { useSelectedShiftCount, useShareCsv, useSharePdf } from '../../hooks/useExport';
@@ -11,15 +12,8 @@ import { useExportOptions } from './useExportOptions';
 
 function CountNotice({ countQuery }) {
   const { t } = useTranslation();
-  const { data: count, isError, refetch } = countQuery;
-  if (isError)
-    return (
-      <Notice
-        tone="error"
-        message={t('errors.loadFailedMessage')}
-        action={{ label: t('common.retry'), onPress: () => refetch() }}
-      />
-    );
+  const count = countQuery.data;
+  if (countQuery.isError) return <QueryFailureNotice query={countQuery} />;
   if (count === 0) return <Notice tone="tertiary" message={t('export.empty')} />;
   return (
     <Notice

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BackAction } from '../../components/BackAction';
 import { CardSegment } from '../../components/CardSegment';
-import { Notice } from '../../components/Notice';
+import { QueryFailureNotice } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SPACING } from '../../constants/tokens';
@@ -59,13 +59,7 @@ export function RotationApplyForm({ initialOptions, rotations, templateEntries, 
         errorMessage={errorMessage}
         onChange={updateOptions}
       />
-      {previewQuery.isError && (
-        <Notice
-          tone="error"
-          message={t('rotationApply.previewFailed')}
-          action={{ label: t('common.retry'), onPress: () => previewQuery.refetch() }}
-        />
-      )}
+      <QueryFailureNotice query={previewQuery} />
       {plan && <PreviewHeader plan={plan} options={options} onChange={updateOptions} />}
     </View>
   );

@@ -40,6 +40,7 @@ export function SummaryScreen({ navigation }) {
       leftAction={
         summaryQuery.data && <ExportAction selection={toExportSelection(summaryQuery.data)} />
       }
+      hasAdSlot
       actionWidth={YEAR_BUTTON_WIDTH}
       rightAction={
         <AppButton label={t('year.title')} onPress={() => navigation.navigate('Year')} />
