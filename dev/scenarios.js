@@ -31,7 +31,7 @@ async function openUnwritableDatabase() {
 
 async function openOverdueBackupDatabase() {
   const connection = await openSeededDatabase();
-  await updateDeviceState(connection, { backupAgeDate: '2027-03-01' });
+  await updateDeviceState(connection, { backupReminderStartDate: '2027-03-01' });
   return connection;
 }
 

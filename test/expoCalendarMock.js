@@ -21,11 +21,34 @@ const SOURCES = [
 export const mockState = {};
 
 export function resetMockState() {
-  Object.assign(mockState, { calendars: [], events: new Map(), hidesLocalCalendars: false });
+  Object.assign(mockState, {
+    calendars: [],
+    events: new Map(),
+    hidesLocalCalendars: false,
+    isCalendarVisible: true,
+    permission: 'undetermined',
+  });
 }
 
 function createError(code) {
   return Object.assign(new Error(code), { code });
+}
+
+export async function getCalendarPermissionsAsync() {
+  return { status: mockState.permission };
+}
+
+export async function requestCalendarPermissionsAsync() {
+  mockState.permission = 'granted';
+  return getCalendarPermissionsAsync();
+}
+
+export async function updateCalendarAsync(calendarId, { isVisible }) {
+  mockState.isCalendarVisible = isVisible;
+}
+
+export async function deleteCalendarAsync(calendarId) {
+  mockState.calendars = mockState.calendars.filter(({ id }) => id !== calendarId);
 }
 
 export async function getSourcesAsync() {
@@ -65,7 +88,9 @@ export async function getEventAsync(eventId) {
 
 export async function getEventsAsync([calendarId], startDate, endDate) {
   return [...mockState.events.values()]
-    .filter((event) => event.calendarId === calendarId)
+    .filter(
+      (event) => event.calendarId === calendarId && (mockState.isCalendarVisible || !isAndroid),
+    )
     .filter((event) =>
       isAndroid
         ? event.startDate >= startDate && event.endDate <= endDate
@@ -82,7 +107,12 @@ export async function createEventAsync(calendarId, details) {
 
 export async function updateEventAsync(eventId, details) {
   const event = mockState.events.get(eventId);
-  if (event) Object.assign(event, isAndroid ? {} : { title: '', notes: '' }, details);
+  if (event)
+    Object.assign(
+      event,
+      isAndroid ? { alarms: [] } : { alarms: [], title: '', notes: '' },
+      details,
+    );
   else if (!isAndroid) throw createError('ERR_EVENT_NOT_FOUND');
 }
 

@@ -40,7 +40,11 @@ async function createIosCalendar(sourceId) {
     entityType: 'event',
     sourceId,
   }).catch(() => null);
-  return (await listCalendars()).some(({ id }) => id === calendarId) ? calendarId : null;
+  if (calendarId === null || (await listCalendars()).some(({ id }) => id === calendarId))
+    return calendarId;
+  // A hidden calendar may not be deletable either.
+  await Calendar.deleteCalendarAsync(calendarId).catch(() => {});
+  return null;
 }
 
 /** Resolves to the calendar's id, or null when only a syncing one is possible and that is not allowed. */

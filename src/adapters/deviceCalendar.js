@@ -1,6 +1,7 @@
 // These functions throw when they are imported from the package root.
 import * as Calendar from 'expo-calendar/legacy';
 import { getCalendars as getLocaleCalendars } from 'expo-localization';
+import { Platform } from 'react-native';
 import { isDateInRange, offsetDate } from '../domain/date';
 import { parseTimestamp, toInstant } from '../domain/time';
 import { createCalendar, findCalendarId } from './dedicatedCalendar';
@@ -21,11 +22,12 @@ async function requestPermission() {
 
 // Android ids are device-wide integers without an ownership check, and both platforms report
 // success for some operations on a missing event.
-async function isEventInCalendar(calendarId, eventId) {
+async function findEvent(calendarId, eventId) {
   try {
-    return (await Calendar.getEventAsync(eventId)).calendarId === calendarId;
+    const event = await Calendar.getEventAsync(eventId);
+    return event.calendarId === calendarId ? event : null;
   } catch (error) {
-    if (EVENT_NOT_FOUND_CODES.includes(error.code)) return false;
+    if (EVENT_NOT_FOUND_CODES.includes(error.code)) return null;
     throw error;
   }
 }
@@ -34,18 +36,27 @@ async function isEventInCalendar(calendarId, eventId) {
 async function saveEvent(calendarId, eventId, event) {
   const [{ timeZone }] = getLocaleCalendars();
   const details = { ...event, notes: `${event.notes}\n${NOTES_SIGNATURE}`.trim(), timeZone };
-  if (!eventId || !(await isEventInCalendar(calendarId, eventId)))
-    return Calendar.createEventAsync(calendarId, details);
-  await Calendar.updateEventAsync(eventId, details);
+  const storedEvent = eventId && (await findEvent(calendarId, eventId));
+  if (!storedEvent) return Calendar.createEventAsync(calendarId, details);
+  // An update erases the alerts and the location that the user added unless it repeats them.
+  const { alarms, location } = storedEvent;
+  await Calendar.updateEventAsync(eventId, {
+    ...details,
+    alarms: alarms ?? [],
+    location: location ?? '',
+  });
   return eventId;
 }
 
 async function deleteEvent(calendarId, eventId) {
-  if (await isEventInCalendar(calendarId, eventId)) await Calendar.deleteEventAsync(eventId);
+  if (await findEvent(calendarId, eventId)) await Calendar.deleteEventAsync(eventId);
 }
 
 /** Resolves to the ids of the app's events that start in `range`. */
 async function listEventIds(calendarId, range) {
+  // Android lists no event of a hidden calendar.
+  if (Platform.OS === 'android')
+    await Calendar.updateCalendarAsync(calendarId, { isVisible: true });
   const eventIds = new Set();
   for (let date = range.startDate; date <= range.endDate; date = offsetDate(date, MAX_QUERY_DAYS)) {
     // Android omits an event that ends after the queried interval, as an overnight one can.

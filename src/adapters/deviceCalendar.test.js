@@ -15,6 +15,13 @@ const event = {
 
 beforeEach(resetMockState);
 
+it.each([
+  ['permissionStatus', 'undetermined'],
+  ['requestPermission', 'granted'],
+])('resolves %s to the status %s', async (methodName, expected) => {
+  expect(await deviceCalendar[methodName]()).toBe(expected);
+});
+
 describe('the dedicated calendar', () => {
   it('is found again without a stored id', async () => {
     await deviceCalendar.createCalendar({ allowsAccountCalendar: false });
@@ -56,6 +63,21 @@ describe('events', () => {
     expect([...mockState.events.values()]).toMatchObject([
       { title: 'Clinic', notes: 'Ward 3\n#Shimebi', timeZone: 'Asia/Tokyo' },
     ]);
+  });
+
+  it('keeps the user’s alerts through an update', async () => {
+    const eventId = await createEventAsync('1', { ...event, alarms: [{ relativeOffset: -30 }] });
+
+    await deviceCalendar.saveEvent('1', eventId, event);
+
+    expect(mockState.events.get(eventId).alarms).toEqual([{ relativeOffset: -30 }]);
+  });
+
+  it('lists the events of a calendar that the user has hidden', async () => {
+    const eventId = await deviceCalendar.saveEvent('1', null, event);
+    mockState.isCalendarVisible = false;
+
+    expect(await deviceCalendar.listEventIds('1', APRIL)).toEqual([eventId]);
   });
 
   it('recreates a missing event', async () => {

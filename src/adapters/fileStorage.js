@@ -16,26 +16,43 @@ function getFileType(fileName) {
   return FILE_TYPES[fileName.split('.').at(-1)];
 }
 
-// A shared file stays in the cache, because the receiving app can read it after the sheet closes.
+// A shared file stays until the next share, because the receiving app can read it after the sheet closes.
+function prepareSharedFile(fileName) {
+  const directory = new Directory(Paths.cache, 'shared');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName);
+}
+
 async function shareText({ fileName, text }) {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = prepareSharedFile(fileName);
+  file.create();
   await file.write(text);
   await shareAsync(file.uri, getFileType(fileName));
 }
 
 async function sharePdf({ fileName, html }) {
   const { uri } = await printToFileAsync({ html, ...A4_PAGE });
-  const file = new File(Paths.cache, fileName);
-  await new File(uri).move(file, { overwrite: true });
+  const file = prepareSharedFile(fileName);
+  await new File(uri).move(file);
   await shareAsync(file.uri, getFileType(fileName));
+}
+
+// A truncated file would look like the newest backup.
+async function writeOrDelete(file, text) {
+  try {
+    await file.write(text);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
 }
 
 /** Resolves to false when the user cancels the directory picker. */
 async function saveToDirectory({ fileName, text }) {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    await directory.createFile(fileName, getFileType(fileName).mimeType).write(text);
+    await writeOrDelete(directory.createFile(fileName, getFileType(fileName).mimeType), text);
     return true;
   } catch (error) {
     if (PICKER_CANCELLATION_CODES.includes(error.code)) return false;
@@ -43,14 +60,14 @@ async function saveToDirectory({ fileName, text }) {
   }
 }
 
-/** Resolves to `{ byteCount, readText }`, or null when the user cancels. */
+/** Resolves to `{ byteCount, readText, deleteCopy }`, or null when the user cancels. */
 async function pickFile() {
   // Android's filter for the JSON MIME type hides some JSON files.
   const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   if (canceled) return null;
   // The picker's own `size` can be null.
   const file = new File(assets[0].uri);
-  return { byteCount: file.size, readText: () => file.text() };
+  return { byteCount: file.size, readText: () => file.text(), deleteCopy: () => file.delete() };
 }
 
 export const fileStorage = { shareText, sharePdf, saveToDirectory, pickFile };

@@ -12,10 +12,20 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn((uri) => mockContents.get(uri)) }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  Directory: { pickDirectoryAsync: jest.fn() },
-  File: class {
+  Directory: class {
+    static pickDirectoryAsync = jest.fn();
+    exists = true;
     constructor(...segments) {
       this.uri = segments.join('/');
+    }
+    create() {}
+    delete() {
+      for (const uri of mockContents.keys()) if (uri.startsWith(this.uri)) mockContents.delete(uri);
+    }
+  },
+  File: class {
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
       this.size = mockContents.get(this.uri)?.length;
     }
     create({ overwrite } = {}) {
@@ -36,7 +46,7 @@ const backupFile = { fileName: 'backup.json', text: '{}' };
 beforeEach(() => mockContents.clear());
 
 it('shares the new text when a file of that name exists', async () => {
-  mockContents.set('file:///cache/shifts.csv', 'old');
+  mockContents.set('file:///cache/shared/shifts.csv', 'old');
 
   await fileStorage.shareText({ fileName: 'shifts.csv', text: 'new' });
 
@@ -55,7 +65,7 @@ describe('sharePdf', () => {
   });
 
   it('shares under the file name, with both type identifiers', () => {
-    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/shifts.pdf', {
+    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/shared/shifts.pdf', {
       mimeType: 'application/pdf',
       UTI: 'com.adobe.pdf',
     });
@@ -86,12 +96,12 @@ describe('saveToDirectory', () => {
     expect(await fileStorage.saveToDirectory(backupFile)).toBe(false);
   });
 
-  it('rejects when the write fails', async () => {
-    Directory.pickDirectoryAsync.mockResolvedValue({
-      createFile: () => ({ write: () => Promise.reject(new Error('ENOSPC')) }),
-    });
+  it('deletes the file and rejects when the write fails', async () => {
+    const file = { write: () => Promise.reject(new Error('ENOSPC')), delete: jest.fn() };
+    Directory.pickDirectoryAsync.mockResolvedValue({ createFile: () => file });
 
     await expect(fileStorage.saveToDirectory(backupFile)).rejects.toThrow('ENOSPC');
+    expect(file.delete).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -15,10 +15,11 @@ export function ScreenSnackbar() {
   const { t } = useTranslation();
   const { snackbar, sequenceNumber } = useSnackbarStore();
   const isFocused = useIsFocused();
-  useAnnouncement(isFocused && snackbar?.message);
+  const message = typeof snackbar?.message === 'function' ? snackbar.message(t) : snackbar?.message;
+  useAnnouncement(isFocused && message);
   if (!snackbar || !isFocused) return null;
 
-  const { message, action } = snackbar;
+  const { action } = snackbar;
   return (
     <Snackbar
       key={sequenceNumber}

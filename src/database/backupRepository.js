@@ -38,12 +38,13 @@ export async function replaceAllRecords(connection, backup) {
   await updateSettings(connection, backup.settings);
 }
 
-/** Stores the data that a restore replaces, as the text of a backup file. */
-export function saveRestoreSnapshot(connection, backupText) {
-  return upsertRows(connection, 'restore_snapshot', ['id', 'backupText'], [{ id: 1, backupText }]);
+/** Stores the data that a restore replaces: the text of a backup file and its calendar event links. */
+export function saveRestoreSnapshot(connection, { backupText, eventLinks }) {
+  const row = { id: 1, backupText, eventLinks: JSON.stringify(eventLinks) };
+  return upsertRows(connection, 'restore_snapshot', Object.keys(row), [row]);
 }
 
 export async function getRestoreSnapshot(connection) {
-  const row = await connection.getFirstAsync('SELECT backupText FROM restore_snapshot');
-  return row.backupText;
+  const row = await connection.getFirstAsync('SELECT * FROM restore_snapshot');
+  return { backupText: row.backupText, eventLinks: JSON.parse(row.eventLinks) };
 }

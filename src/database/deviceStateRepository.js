@@ -5,9 +5,10 @@ const DEFAULT_DEVICE_STATE = {
   hasCompletedOnboarding: false,
   hasRequestedPermission: false,
   calendarId: null,
-  lastRestoreAt: null,
+  // `{ createdAt, action }` of a restore snapshot with data; restoring it is an `undo` or a `redo`.
+  snapshot: null,
   // The date of the oldest change without a backup, or of the reminder's last dismissal.
-  backupAgeDate: null,
+  backupReminderStartDate: null,
 };
 
 export async function getDeviceState(connection) {
@@ -19,10 +20,10 @@ export function updateDeviceState(connection, changedState) {
   return upsertKeyValues(connection, 'device_state', changedState);
 }
 
-/** Sets `backupAgeDate` unless it already has a value. */
-export function initializeBackupAgeDate(connection, date) {
+/** Sets `backupReminderStartDate` unless it already has a value. */
+export function initializeBackupReminderStartDate(connection, date) {
   return connection.runAsync(
-    `INSERT INTO device_state (key, value) VALUES ('backupAgeDate', json_quote(?))
+    `INSERT INTO device_state (key, value) VALUES ('backupReminderStartDate', json_quote(?))
      ON CONFLICT DO UPDATE SET value = excluded.value WHERE value = 'null'`,
     [date],
   );

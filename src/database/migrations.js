@@ -105,7 +105,8 @@ const MIGRATIONS = [
 
   CREATE TABLE restore_snapshot (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    backupText TEXT NOT NULL
+    backupText TEXT NOT NULL,
+    eventLinks TEXT NOT NULL CHECK (json_valid(eventLinks))
   ) STRICT;
 
   CREATE TABLE device_state (

@@ -145,11 +145,19 @@ export function listShiftsWithWageOverride(connection, workplaceId) {
   ]);
 }
 
-/** Returns whether the shift exists. */
-export async function updateCalendarEventId(connection, shiftId, calendarEventId) {
+/** Stores each `{ id, calendarEventId }` of `eventLinks`, and returns how many of those shifts exist. */
+export async function updateCalendarEventIds(connection, eventLinks) {
   const { changes } = await connection.runAsync(
-    'UPDATE shifts SET calendarEventId = ? WHERE id = ?',
-    [calendarEventId, shiftId],
+    `UPDATE shifts SET calendarEventId = link.value ->> 'calendarEventId'
+     FROM json_each(?) AS link WHERE shifts.id = link.value ->> 'id'`,
+    [JSON.stringify(eventLinks)],
   );
-  return changes > 0;
+  return changes;
+}
+
+export function clearCalendarEventIds(connection) {
+  return connection.runAsync(
+    'UPDATE shifts SET calendarEventId = NULL WHERE calendarEventId IS NOT NULL',
+    [],
+  );
 }

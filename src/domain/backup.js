@@ -53,6 +53,8 @@ export function parseBackup(text) {
   if (json.schemaVersion !== BACKUP_SCHEMA_VERSION)
     throw new DomainError('backupUnsupportedVersion');
 
+  if (text.includes('\uFFFD')) throw new DomainError('backupNotUtf8');
+
   const backup = parseValue(envelopeSchema, json, []);
   for (const [collection, schema] of Object.entries(RECORD_SCHEMAS)) {
     backup[collection] = backup[collection].map((record, index) =>

@@ -18,13 +18,13 @@ function getErrorCode(text) {
   return null;
 }
 
-function serializeBackup(overrides) {
+function buildBackupText(overrides) {
   return JSON.stringify(buildBackup(overrides));
 }
 
 describe('parseBackup', () => {
   it('applies the defaults of absent added fields', () => {
-    const text = serializeBackup({
+    const text = buildBackupText({
       payslips: undefined,
       shifts: [buildShift({ flatAllowance: undefined })],
     });
@@ -34,7 +34,7 @@ describe('parseBackup', () => {
 
   it('drops device fields and unknown keys from a shift', () => {
     const shift = buildShift();
-    const text = serializeBackup({
+    const text = buildBackupText({
       shifts: [
         { ...shift, calendarEventId: '7', notificationId: 'a', overnight: true, unknown: 1 },
       ],
@@ -44,7 +44,7 @@ describe('parseBackup', () => {
   });
 
   it.each(['adsRemoved', 'lastBackupAt'])('drops the device setting %s', (settingName) => {
-    expect(parseBackup(serializeBackup()).settings).not.toHaveProperty(settingName);
+    expect(parseBackup(buildBackupText()).settings).not.toHaveProperty(settingName);
   });
 
   it('ignores a byte order mark, CRLF, indentation and key order', () => {
@@ -68,6 +68,11 @@ describe('parseBackup', () => {
     ['another version', { schemaVersion: 2 }, 'backupUnsupportedVersion'],
     ['a missing collection', { templates: undefined }, 'backupMissingValue'],
     ['a value out of range', { workplaces: [buildWorkplace({ wage: -1 })] }, 'backupInvalidValue'],
+    [
+      'text decoded from another encoding',
+      { workplaces: [buildWorkplace({ name: '\uFFFDa' })] },
+      'backupNotUtf8',
+    ],
     ['a duplicate id', { workplaces: [buildWorkplace(), buildWorkplace()] }, 'backupDuplicateId'],
     [
       'an unknown workplace',
@@ -86,6 +91,6 @@ describe('parseBackup', () => {
       'backupOverlappingPayslips',
     ],
   ])('rejects %s', (description, overrides, expected) => {
-    expect(getErrorCode(serializeBackup(overrides))).toBe(expected);
+    expect(getErrorCode(buildBackupText(overrides))).toBe(expected);
   });
 });

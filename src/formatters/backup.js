@@ -3,13 +3,13 @@ import { parseTimestamp } from '../domain/time';
 import { formatDateWithYear } from './date';
 import { formatTime } from './time';
 
-/** `Shifts, item 12 (start)` for the path `['shifts', 11, 'start']`. */
+/** `Shifts, item 12 (start time)` for `['shifts', 11, 'start']`. Only the main fields are named. */
 function formatLocation([key, ...remainingPath], t) {
   const section = t(`records.names.${key}`);
   const hasIndex = typeof remainingPath[0] === 'number';
   const record = hasIndex ? t('restore.item', { section, number: remainingPath[0] + 1 }) : section;
-  const fieldName = remainingPath[hasIndex ? 1 : 0];
-  return fieldName ? `${record} (${fieldName})` : record;
+  const fieldLabel = t(`records.fields.${remainingPath.at(-1)}`, { defaultValue: '' });
+  return fieldLabel ? `${record} (${fieldLabel})` : record;
 }
 
 /** Returns the cause of a `DomainError` from reading a backup, in the user's words. */

@@ -1,9 +1,11 @@
 import { groupBy } from '../domain/collections';
 import { PAY_PARTS, sumShiftPay } from '../domain/payTotals';
+import { getPayTerms, getRate } from '../domain/rates';
 import { formatDate, formatDateWithYear } from './date';
 import { STATEMENT_CSS } from './statementStyles';
-import { escapeHtml } from './text';
+import { escapeHtml, joinDetails } from './text';
 import { formatClockDuration, formatDuration, formatTimeRange } from './time';
+import { formatWage } from './workplace';
 import { formatYen } from './yen';
 
 function renderRow(cellTexts, tagName = 'td') {
@@ -11,12 +13,23 @@ function renderRow(cellTexts, tagName = 'td') {
 }
 
 // Each element of `rowGroups` gets its own tbody, which keeps a shift and its note on one page.
-function renderTable({ className = '', headings, rowGroups, totalCells }) {
+function renderTable({ className = '', titleHtml, headings, rowGroups, totalCells }) {
+  // Inside thead, the title repeats on each page of the table.
+  const titleRow = titleHtml
+    ? `<tr><td class="title" colspan="${headings.length}">${titleHtml}</td></tr>`
+    : '';
   return `<table class="${className}">
-<thead>${renderRow(headings, 'th')}</thead>
+<thead>${titleRow}${renderRow(headings, 'th')}</thead>
 ${rowGroups.map((rowGroup) => `<tbody>${rowGroup}</tbody>`).join('\n')}
 <tbody class="total">${renderRow(totalCells)}</tbody>
 </table>`;
+}
+
+function formatStatementRange({ startDate, endDate }, t) {
+  return t('statement.range', {
+    start: formatDateWithYear(startDate, t),
+    end: formatDateWithYear(endDate, t),
+  });
 }
 
 function renderOverview(sections, totals, t) {
@@ -71,8 +84,10 @@ function renderSection({ workplace, pricedShifts, totals }, range, t) {
       formatClockDuration(shift.breakMin),
       ...listPayCells(pay),
     ]);
-    return shift.note
-      ? `${row}<tr><td class="note" colspan="${headings.length}">${escapeHtml(shift.note)}</td></tr>`
+    const wageText = shift.wageOverride !== null && formatWage(getPayTerms(shift, workplace), t);
+    const note = joinDetails(wageText, shift.note);
+    return note
+      ? `${row}<tr><td class="note" colspan="${headings.length}">${escapeHtml(note)}</td></tr>`
       : row;
   }
 
@@ -82,8 +97,17 @@ function renderSection({ workplace, pricedShifts, totals }, range, t) {
     '',
     ...listPayCells(totals),
   ];
-  return `<h2 style="border-color: ${workplace.color}">${escapeHtml(workplace.name)}</h2>
-${renderTable({ headings, rowGroups: pricedShifts.map(renderShift), totalCells })}`;
+  const wages = new Set(
+    pricedShifts.map(({ shift }) => formatWage(getRate(workplace, shift.date), t)),
+  );
+  const details = joinDetails(
+    formatStatementRange(range, t),
+    [...wages].join(' → '),
+    `${t('summary.nightHours')} ${formatDuration(totals.nightMin, t)}`,
+    `${t('summary.overtimeHours')} ${formatDuration(totals.overtimeMin, t)}`,
+  );
+  const titleHtml = `<h2 style="border-color: ${workplace.color}">${escapeHtml(workplace.name)}</h2><p class="secondary">${details}</p>`;
+  return renderTable({ titleHtml, headings, rowGroups: pricedShifts.map(renderShift), totalCells });
 }
 
 /** Returns the printable A4 statement of the chronological `pricedShifts` worked in `range`. */
@@ -95,18 +119,14 @@ export function formatStatementHtml({ pricedShifts, range, today }, t) {
       totals: sumShiftPay(workplaceShifts),
     }),
   );
-  const rangeText = t('statement.range', {
-    start: formatDateWithYear(range.startDate, t),
-    end: formatDateWithYear(range.endDate, t),
-  });
 
   return `<!DOCTYPE html>
 <html lang="${t('common.languageCode')}">
 <head><meta charset="utf-8"><title>${t('statement.title')}</title><style>${STATEMENT_CSS}</style></head>
 <body>
 <header>
-<div><h1>${t('statement.title')}</h1><p class="range">${rangeText}</p></div>
-<p class="secondary">${t('statement.created', { date: formatDateWithYear(today, t) })}</p>
+<div><h1>${t('statement.title')}</h1><p class="range">${formatStatementRange(range, t)}</p></div>
+<div><p class="name">${t('statement.name')}</p><p class="secondary">${t('statement.created', { date: formatDateWithYear(today, t) })}</p></div>
 </header>
 ${renderOverview(sections, sumShiftPay(pricedShifts), t)}
 <p class="secondary">${t('pay.estimateNotice')}</p>

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { postponeBackupReminder, saveBackup, shareBackup } from '../services/backupService';
 import { exportToCalendar } from '../services/deviceCalendarService';
-import { countSelectedShifts, loadRecentStatements } from '../services/exportSelectionService';
+import { loadSelectionSize, loadRecentStatements } from '../services/exportSelectionService';
 import { shareCsv, sharePdf } from '../services/exportService';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useToday } from './useClock';
@@ -24,8 +24,8 @@ function useExportMutation(runExport, { failureKey = 'export.failed', onSuccess 
   return mutation;
 }
 
-export function useSelectedShiftCount(selection) {
-  return useServiceQuery('selectedShiftCount', countSelectedShifts, selection);
+export function useSelectionSize(selection) {
+  return useServiceQuery('selectionSize', loadSelectionSize, selection);
 }
 
 export function useRecentStatements() {

@@ -21,6 +21,7 @@ export const en = {
     change: 'Change',
     saved: 'Saved',
     openSettings: 'Open settings',
+    stop: 'Stop',
   },
   tabs: {
     Home: 'Home',
@@ -159,6 +160,19 @@ export const en = {
       payslips: 'Payslips',
       settings: 'Settings',
       exportedAt: 'Backup date',
+    },
+    fields: {
+      name: 'name',
+      date: 'date',
+      start: 'start time',
+      end: 'end time',
+      breakMin: 'break',
+      note: 'note',
+      wage: 'wage',
+      color: 'colour',
+      closingDay: 'closing day',
+      payDay: 'payday',
+      totalAmount: 'total',
     },
   },
   pay: {
@@ -658,9 +672,10 @@ export const en = {
     range: '{{start}} – {{end}}',
     created: 'Created {{date}} with Shimebi',
     times: 'Time',
-    paidTime: 'Paid',
+    paidTime: 'Hours',
     subtotal: 'Subtotal',
     total: 'Total',
+    name: 'Name',
   },
   export: {
     title: 'Export & backup',
@@ -725,17 +740,11 @@ export const en = {
   restore: {
     start: 'Restore from a backup',
     startHelp: 'Replaces everything in the app',
-    undo: 'Undo last restore',
     undoHelp: 'Go back to your data of {{timestamp}}',
     reading: 'Reading the backup',
     restoring: 'Restoring',
-    confirmTitles: {
-      file: 'Restore this backup?',
-      snapshot: 'Undo the last restore?',
-    },
     dataAsOf: 'This is your data of {{timestamp}}.',
     confirmMessage: 'It replaces everything in the app now. You can undo this in Export & backup.',
-    confirm: 'Restore',
     now: 'Now',
     after: 'After',
     countChange: '{{name}}: {{currentCount}} now, {{backupCount}} after',
@@ -758,6 +767,22 @@ export const en = {
       backupDanglingReference: '{{location}} refers to something that is missing from {{target}}.',
       backupOverlappingShifts: 'Two shifts at one workplace overlap on {{date}}.',
       backupOverlappingPayslips: 'Two payslips from one workplace both cover {{date}}.',
+      backupNotUtf8:
+        'Its text was damaged by being saved in another encoding. Use the original file.',
+    },
+    file: {
+      title: 'Restore this backup?',
+      confirm: 'Restore',
+    },
+    undo: {
+      start: 'Undo last restore',
+      title: 'Undo the last restore?',
+      confirm: 'Undo restore',
+    },
+    redo: {
+      start: 'Redo the restore',
+      title: 'Redo the restore?',
+      confirm: 'Redo restore',
     },
   },
   reminder: {

@@ -17,6 +17,7 @@ import { TemplateEditorScreen } from '../screens/TemplateEditor/TemplateEditorSc
 import { WorkplaceEditorScreen } from '../screens/WorkplaceEditor/WorkplaceEditorScreen';
 import { YearScreen } from '../screens/Year/YearScreen';
 import { YearSettingsScreen } from '../screens/YearSettings/YearSettingsScreen';
+import { suppressDoubleTap } from '../stores/interactionStore';
 import { InteractionGuard } from './InteractionGuard';
 import { TabNavigator } from './TabNavigator';
 
@@ -43,7 +44,10 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
       <InteractionGuard>
-        <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Navigator
+          screenOptions={screenOptions}
+          screenListeners={{ blur: suppressDoubleTap }}
+        >
           {deviceState.hasCompletedOnboarding ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -20,10 +20,12 @@ export async function saveBackup(serviceContext) {
   const { database, clock, fileStorage } = serviceContext;
   if (!(await fileStorage.saveToDirectory(await createBackupFile(serviceContext)))) return false;
   const lastBackupAt = clock.now().toISOString();
-  await database.runTransaction(async (connection) => {
+  const recording = database.runTransaction(async (connection) => {
     await updateSettings(connection, { lastBackupAt });
-    await updateDeviceState(connection, { backupAgeDate: null });
+    await updateDeviceState(connection, { backupReminderStartDate: null });
   });
+  // The file is complete even when a failing database cannot record it.
+  await recording.catch(() => {});
   return true;
 }
 
@@ -33,6 +35,8 @@ export async function shareBackup(serviceContext) {
 }
 
 export function postponeBackupReminder({ database, clock }) {
-  const backupAgeDate = toDateString(clock.now());
-  return database.runTransaction((connection) => updateDeviceState(connection, { backupAgeDate }));
+  const backupReminderStartDate = toDateString(clock.now());
+  return database.runTransaction((connection) =>
+    updateDeviceState(connection, { backupReminderStartDate }),
+  );
 }

@@ -2,7 +2,8 @@ import { getDeviceState, updateDeviceState } from '../database/deviceStateReposi
 import {
   listShiftsByIds,
   listShiftsInRange,
-  updateCalendarEventId,
+  clearCalendarEventIds,
+  updateCalendarEventIds,
 } from '../database/shiftRepository';
 import { findWorkplace } from '../database/workplaceRepository';
 import { buildCalendarEvent } from '../domain/calendarEvent';
@@ -22,23 +23,35 @@ async function readShiftEvent(connection, shiftId) {
   return { eventId: shift.calendarEventId, event: buildCalendarEvent(shift, workplace) };
 }
 
-/** Makes the event of each of `shifts` match the database. Only this writes `calendarEventId`. */
-async function syncCalendarEvents(
+async function syncCalendarEvent(
   { database, deviceCalendar },
-  { calendarId, shifts, onProgress },
+  calendarId,
+  { id, calendarEventId },
 ) {
-  for (const [index, { id, calendarEventId }] of shifts.entries()) {
-    const stored = await database.runQuery((connection) => readShiftEvent(connection, id));
-    const eventId = stored
-      ? await deviceCalendar.saveEvent(calendarId, stored.eventId ?? calendarEventId, stored.event)
-      : calendarEventId;
-    // The shift can also be deleted while its event is being saved.
-    const shiftExists = await database.runQuery((connection) =>
-      updateCalendarEventId(connection, id, eventId),
-    );
-    if (!shiftExists && eventId) await deviceCalendar.deleteEvent(calendarId, eventId);
+  const shiftEvent = await database.runQuery((connection) => readShiftEvent(connection, id));
+  const eventId = shiftEvent
+    ? await deviceCalendar.saveEvent(
+        calendarId,
+        shiftEvent.eventId ?? calendarEventId,
+        shiftEvent.event,
+      )
+    : calendarEventId;
+  // The shift can also be deleted while its event is being saved.
+  const linkedCount = await database.runQuery((connection) =>
+    updateCalendarEventIds(connection, [{ id, calendarEventId: eventId }]),
+  );
+  if (linkedCount === 0 && eventId) await deviceCalendar.deleteEvent(calendarId, eventId);
+}
+
+/** Makes the event of each of `shifts` match the database. One failure does not stop the others. */
+async function syncCalendarEvents(serviceContext, { calendarId, shifts, signal, onProgress }) {
+  const errors = [];
+  for (const [index, shift] of shifts.entries()) {
+    if (signal?.aborted) break;
+    await syncCalendarEvent(serviceContext, calendarId, shift).catch((error) => errors.push(error));
     onProgress?.({ completedCount: index + 1, totalCount: shifts.length });
   }
+  if (errors.length > 0) throw errors[0];
 }
 
 /**
@@ -64,31 +77,40 @@ async function deleteOrphanedEvents({ database, deviceCalendar }, calendarId, ra
   }
 }
 
+async function findOrCreateCalendar(serviceContext, allowsAccountCalendar) {
+  const { database, deviceCalendar } = serviceContext;
+  const existingCalendarId = await findDedicatedCalendarId(serviceContext);
+  const calendarId =
+    existingCalendarId ?? (await deviceCalendar.createCalendar({ allowsAccountCalendar }));
+  await database.runTransaction(async (connection) => {
+    // After a storage reset Android reuses event ids, so an old id could name another shift's event.
+    if (!existingCalendarId) await clearCalendarEventIds(connection);
+    await updateDeviceState(connection, { calendarId });
+  });
+  return calendarId;
+}
+
 /**
- * Resolves to `{ status, eventCount? }`. `status` is `exported`, `denied`, or `needsAccountCalendar`
- * when the device refuses a local calendar and `allowsAccountCalendar` is not set.
+ * Resolves to `{ status, eventCount? }`. `status` is `exported`, `denied`, `stopped` through the
+ * abort `signal`, or `needsAccountCalendar` when the device refuses a local calendar and
+ * `allowsAccountCalendar` is not set.
  */
 export async function exportToCalendar(
   serviceContext,
-  { selection, allowsAccountCalendar = false, onProgress },
+  { selection, allowsAccountCalendar = false, signal, onProgress },
 ) {
-  const { database, deviceCalendar, enqueueCalendarTask } = serviceContext;
+  const { deviceCalendar, enqueueCalendarTask } = serviceContext;
   if ((await deviceCalendar.requestPermission()) !== 'granted') return { status: 'denied' };
 
   return enqueueCalendarTask(async () => {
-    const calendarId =
-      (await findDedicatedCalendarId(serviceContext)) ??
-      (await deviceCalendar.createCalendar({ allowsAccountCalendar }));
+    const calendarId = await findOrCreateCalendar(serviceContext, allowsAccountCalendar);
     if (!calendarId) return { status: 'needsAccountCalendar' };
-    await database.runTransaction((connection) => updateDeviceState(connection, { calendarId }));
 
     const { pricedShifts, workRange } = await loadSelectedShifts(serviceContext, selection);
-    await syncCalendarEvents(serviceContext, {
-      calendarId,
-      shifts: pricedShifts.map(({ shift }) => shift),
-      onProgress,
-    });
+    const shifts = pricedShifts.map(({ shift }) => shift);
+    await syncCalendarEvents(serviceContext, { calendarId, shifts, signal, onProgress });
+    if (signal?.aborted) return { status: 'stopped' };
     await deleteOrphanedEvents(serviceContext, calendarId, workRange);
-    return { status: 'exported', eventCount: pricedShifts.length };
+    return { status: 'exported', eventCount: shifts.length };
   });
 }

@@ -11,7 +11,7 @@ import {
 import { createTestContext, listStoredShifts } from '../../test/testAdapters';
 import { exportToCalendar } from './deviceCalendarService';
 import { applyTemplate } from './planningService';
-import { restoreBackup } from './restoreService';
+import { loadSnapshotCandidate, restoreBackup } from './restoreService';
 import { commitShiftChanges } from './shiftChangeService';
 import { deleteShifts, deleteShiftsOnDates, saveShift } from './shiftService';
 import { deleteWorkplace, saveWorkplace } from './workplaceService';
@@ -53,7 +53,10 @@ describe('exportToCalendar', () => {
 
   it.each([
     ['a first export', async () => {}],
-    ['a restore', (context) => restoreBackup(context, buildBackup({ shifts: [shift] }))],
+    [
+      'a restore',
+      (context) => restoreBackup(context, { backup: buildBackup({ shifts: [shift] }) }),
+    ],
     [
       'the event ids were lost',
       ({ connection }) => connection.execAsync('UPDATE shifts SET calendarEventId = NULL'),
@@ -140,7 +143,7 @@ describe('an exported shift', () => {
         }),
     ],
     ['its workplace', (context) => deleteWorkplace(context, HOSPITAL_ID)],
-    ['a restore', (context) => restoreBackup(context, buildBackup())],
+    ['a restore', (context) => restoreBackup(context, { backup: buildBackup() })],
   ])('loses its event when it is deleted through %s', async (description, deleteShift) => {
     const context = await createExportedContext();
 
@@ -168,6 +171,15 @@ describe('an exported shift', () => {
     expect(await listEvents(context)).toHaveLength(1);
   });
 
+  it('has one event after a restore that removed it is undone', async () => {
+    const context = await createExportedContext();
+    await restoreBackup(context, { backup: buildBackup() });
+
+    await restoreBackup(context, await loadSnapshotCandidate(context));
+
+    expect(await listEvents(context)).toHaveLength(1);
+  });
+
   it('is saved although the calendar fails', async () => {
     const context = await createExportedContext();
     jest
@@ -176,6 +188,7 @@ describe('an exported shift', () => {
 
     await saveShift(context, { ...shift, note: 'Ward 3' });
 
+    expect(await listEvents(context)).toMatchObject([{ notes: '' }]);
     expect(await listStoredShifts(context)).toMatchObject([{ note: 'Ward 3' }]);
   });
 });

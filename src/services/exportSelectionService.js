@@ -9,32 +9,44 @@ import { readPaydays } from './paydayService';
 
 const OFFERED_PERIOD_DAYS = 120;
 
-/** Resolves to the chronological `pricedShifts` of `selection` and the `workRange` that contains them. */
-export function loadSelectedShifts({ database }, { range, workplaceId, isByPaymentDate }) {
+async function readSelectedShifts(connection, workplaces, { range, workplaceId, isByPaymentDate }) {
+  if (!isByPaymentDate) {
+    const shifts = await listShiftsInRange(connection, range, workplaceId);
+    return { pricedShifts: priceShifts(shifts, workplaces), workRange: range };
+  }
+  const statements = listStatementsWithShifts(await readPaydays(connection, workplaces, range));
+  return {
+    pricedShifts: listStatementShifts(statements),
+    workRange: getWorkRange(statements) ?? range,
+  };
+}
+
+/**
+ * Resolves to the chronological `pricedShifts` of `selection`, the `workRange` that contains them,
+ * and `workplaceName` when the selection is one workplace of several.
+ */
+export function loadSelectedShifts({ database }, selection) {
   return database.runQuery(async (connection) => {
-    const workplaces = (await listWorkplaces(connection)).filter(
-      ({ id }) => workplaceId === null || id === workplaceId,
-    );
-    if (!isByPaymentDate) {
-      return {
-        pricedShifts: priceShifts(
-          await listShiftsInRange(connection, range, workplaceId),
-          workplaces,
-        ),
-        workRange: range,
-      };
-    }
-    const statements = listStatementsWithShifts(await readPaydays(connection, workplaces, range));
-    return { pricedShifts: listStatementShifts(statements), workRange: getWorkRange(statements) };
+    const workplaces = await listWorkplaces(connection);
+    const workplace = workplaces.find(({ id }) => id === selection.workplaceId);
+    return {
+      ...(await readSelectedShifts(connection, workplace ? [workplace] : workplaces, selection)),
+      workplaceName: workplaces.length > 1 ? workplace?.name : undefined,
+    };
   });
 }
 
-export async function countSelectedShifts(serviceContext, selection) {
-  if (selection.isByPaymentDate)
-    return (await loadSelectedShifts(serviceContext, selection)).pricedShifts.length;
-  return serviceContext.database.runQuery((connection) =>
-    countShiftsInRange(connection, selection.range, selection.workplaceId),
+/** Resolves to the `shiftCount` and `workRange` of `selection`. */
+export async function loadSelectionSize(serviceContext, selection) {
+  const { range, workplaceId, isByPaymentDate } = selection;
+  if (isByPaymentDate) {
+    const { pricedShifts, workRange } = await loadSelectedShifts(serviceContext, selection);
+    return { shiftCount: pricedShifts.length, workRange };
+  }
+  const shiftCount = await serviceContext.database.runQuery((connection) =>
+    countShiftsInRange(connection, range, workplaceId),
   );
+  return { shiftCount, workRange: range };
 }
 
 /** Resolves to the statements with shifts that are paid around `today`, the latest first. */

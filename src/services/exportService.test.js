@@ -36,6 +36,16 @@ describe('shareCsv', () => {
     expect((await exportFile(shareCsv)).fileName).toBe('shimebi-2027-03-01_2027-03-31.csv');
   });
 
+  it('adds a safe form of the name of one workplace among several', async () => {
+    const records = { workplaces: [buildWorkplace(), buildCafe({ name: 'カフェ A/B' })] };
+
+    const { fileName } = await exportFile(shareCsv, records, {
+      selection: { ...MARCH, workplaceId: CAFE_ID },
+    });
+
+    expect(fileName).toBe('shimebi-2027-03-01_2027-03-31-カフェ-A-B.csv');
+  });
+
   it('preserves commas, quotes and line breaks', async () => {
     const note = 'a, "b"\nc';
 

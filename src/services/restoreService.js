@@ -1,4 +1,5 @@
-// A restore candidate is `{ backup, currentCounts }`: a valid backup that awaits confirmation.
+// A restore candidate is a valid backup that awaits confirmation: `{ backup, currentCounts }`,
+// and for the snapshot of the last restore also `isSnapshot` and `eventLinks`.
 import {
   countAllRecords,
   getAllRecords,
@@ -6,7 +7,8 @@ import {
   replaceAllRecords,
   saveRestoreSnapshot,
 } from '../database/backupRepository';
-import { updateDeviceState } from '../database/deviceStateRepository';
+import { getDeviceState, updateDeviceState } from '../database/deviceStateRepository';
+import { updateCalendarEventIds } from '../database/shiftRepository';
 import { MAX_BACKUP_BYTES, parseBackup, serializeBackup } from '../domain/backup';
 import { DomainError } from '../domain/DomainError';
 import { requestCalendarSync } from './deviceCalendarService';
@@ -23,25 +25,47 @@ async function createCandidate(database, backupText) {
 export async function pickRestoreCandidate({ database, fileStorage }) {
   const file = await fileStorage.pickFile();
   if (!file) return null;
-  if (file.byteCount > MAX_BACKUP_BYTES)
-    throw new DomainError('backupTooLarge', { byteCount: file.byteCount });
-  return createCandidate(database, await file.readText());
+  try {
+    if (file.byteCount > MAX_BACKUP_BYTES) throw new DomainError('backupTooLarge');
+    return await createCandidate(database, await file.readText());
+  } finally {
+    file.deleteCopy?.();
+  }
 }
 
 /** Resolves to the candidate that holds the data replaced by the last restore. */
-export async function loadUndoCandidate({ database }) {
-  return createCandidate(database, await database.runQuery(getRestoreSnapshot));
+export async function loadSnapshotCandidate({ database }) {
+  const { backupText, eventLinks } = await database.runQuery(getRestoreSnapshot);
+  return { ...(await createCandidate(database, backupText)), isSnapshot: true, eventLinks };
 }
 
-/** Replaces all data with the parsed `backup`, and stores the replaced data in the same transaction. */
-export async function restoreBackup(serviceContext, backup) {
-  const lastRestoreAt = serviceContext.clock.now().toISOString();
-  const replacedShifts = await runWrite(serviceContext, async (connection) => {
+function listEventLinks(shifts) {
+  return shifts
+    .filter((shift) => shift.calendarEventId)
+    .map(({ id, calendarEventId }) => ({ id, calendarEventId }));
+}
+
+/** Replaces all data with a candidate's, and stores the replaced data in the same transaction. */
+export async function restoreBackup(
+  serviceContext,
+  { backup, isSnapshot = false, eventLinks = [] },
+) {
+  const createdAt = serviceContext.clock.now().toISOString();
+  const replacedLinks = await runWrite(serviceContext, async (connection) => {
     const records = await getAllRecords(connection);
-    await saveRestoreSnapshot(connection, serializeBackup(records, lastRestoreAt));
+    const currentLinks = listEventLinks(records.shifts);
+    await saveRestoreSnapshot(connection, {
+      backupText: serializeBackup(records, createdAt),
+      eventLinks: currentLinks,
+    });
     await replaceAllRecords(connection, backup);
-    await updateDeviceState(connection, { hasCompletedOnboarding: true, lastRestoreAt });
-    return records.shifts;
+    await updateCalendarEventIds(connection, currentLinks);
+
+    const isUndo = isSnapshot && (await getDeviceState(connection)).snapshot.action === 'undo';
+    const snapshot =
+      records.workplaces.length > 0 ? { createdAt, action: isUndo ? 'redo' : 'undo' } : null;
+    await updateDeviceState(connection, { hasCompletedOnboarding: true, snapshot });
+    return currentLinks;
   });
-  requestCalendarSync(serviceContext, replacedShifts);
+  requestCalendarSync(serviceContext, [...eventLinks, ...replacedLinks]);
 }

@@ -1,11 +1,11 @@
-import { initializeBackupAgeDate } from '../database/deviceStateRepository';
+import { initializeBackupReminderStartDate } from '../database/deviceStateRepository';
 import { toDateString } from '../domain/date';
 
 /** Runs `callback(connection)` as a transaction that changes the user's records or settings. */
 export function runWrite({ database, clock }, callback) {
   const today = toDateString(clock.now());
   return database.runTransaction(async (connection) => {
-    await initializeBackupAgeDate(connection, today);
+    await initializeBackupReminderStartDate(connection, today);
     return callback(connection);
   });
 }

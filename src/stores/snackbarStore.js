@@ -10,8 +10,8 @@ function setSnackbar(snackbar) {
 }
 
 /**
- * Shows `message` with an optional `action`, `{ label, onPress, isUndo? }`. An Undo that it covers
- * reappears when it closes, because only a write invalidates an Undo.
+ * Shows `message`, a string or a function of `t`, with an optional `{ label, onPress, isUndo? }`.
+ * An Undo that it covers reappears when it closes, because only a write invalidates an Undo.
  */
 export function showSnackbar(message, action) {
   const currentSnackbar = useSnackbarStore.getState().snackbar;

@@ -48,7 +48,7 @@ export function RestoreDialogs({ candidateMutation, restoreMutation }) {
   const { exportedAt } = candidate.backup;
   return (
     <AppDialog
-      title={t(`restore.confirmTitles.${source}`)}
+      title={t(`restore.${source}.title`)}
       message={joinSentences(
         [
           exportedAt && t('restore.dataAsOf', { timestamp: formatTimestamp(exportedAt, t) }),
@@ -59,8 +59,8 @@ export function RestoreDialogs({ candidateMutation, restoreMutation }) {
       onDismiss={cancelRestore}
       actions={[
         {
-          label: t(restoreMutation.isError ? 'common.retry' : 'restore.confirm'),
-          onPress: () => restoreMutation.mutate(candidate.backup),
+          label: t(restoreMutation.isError ? 'common.retry' : `restore.${source}.confirm`),
+          onPress: () => restoreMutation.mutate(candidate),
         },
       ]}
     >

@@ -5,7 +5,8 @@ import { isCalendarDate, isEnterableDate } from '../date';
 import { MINUTES_PER_DAY } from '../time';
 
 // SQLite truncates text at a NUL character, and UTF-8 cannot encode a lone surrogate.
-const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF]*$/u;
+// U+FFFD is reserved for detecting a backup that was saved in another encoding.
+const STORABLE_TEXT_PATTERN = /^[^\0\uD800-\uDFFF\uFFFD]*$/u;
 
 export function createIntegerSchema(min, max, errorCode) {
   return z.number({ message: errorCode }).int(errorCode).min(min, errorCode).max(max, errorCode);
@@ -33,7 +34,10 @@ export function createTextSchema(minLength, maxLength, errorCode) {
 export const idSchema = z.string({ message: 'required' }).uuid('required');
 export const nameSchema = createTextSchema(1, 40, 'name');
 export const timeSchema = z.string({ message: 'time' }).regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time');
-export const timestampSchema = z.string().datetime({ offset: true, local: true });
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true, local: true })
+  .refine((text) => !Number.isNaN(Date.parse(text)));
 export const weekdaySchema = createIntegerSchema(0, 6, 'required');
 export const dayOfMonthSchema = createIntegerSchema(0, 31, 'required');
 export const yenSchema = createIntegerSchema(0, 100_000, 'yen');

@@ -39,14 +39,14 @@ export function BackupCard() {
         description={t('restore.startHelp')}
         onPress={() => restore.candidateMutation.mutate('file')}
       />
-      {deviceState.lastRestoreAt && (
+      {deviceState.snapshot && (
         <ListRow
           icon="undo"
-          title={t('restore.undo')}
+          title={t(`restore.${deviceState.snapshot.action}.start`)}
           description={t('restore.undoHelp', {
-            timestamp: formatTimestamp(deviceState.lastRestoreAt, t),
+            timestamp: formatTimestamp(deviceState.snapshot.createdAt, t),
           })}
-          onPress={() => restore.candidateMutation.mutate('snapshot')}
+          onPress={() => restore.candidateMutation.mutate(deviceState.snapshot.action)}
         />
       )}
       <RestoreDialogs {...restore} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppDialog } from '../../components/AppDialog';
 import { ProgressDialog } from '../../components/ProgressDialog';
@@ -11,13 +11,20 @@ export function CalendarExportRow({ selection, disabled }) {
   const openSystemSettings = useOpenSystemSettings();
   const { mutate, reset, isPending, data: result } = useExportToCalendar();
   const [progress, setProgress] = useState(null);
+  const abortControllerRef = useRef(null);
 
   function startExport(allowsAccountCalendar) {
     setProgress(null);
-    mutate({ selection, allowsAccountCalendar, onProgress: setProgress });
+    abortControllerRef.current = new AbortController();
+    mutate({
+      selection,
+      allowsAccountCalendar,
+      signal: abortControllerRef.current.signal,
+      onProgress: setProgress,
+    });
   }
 
-  function leaveToSettings() {
+  function openPermissionSettings() {
     reset();
     openSystemSettings();
   }
@@ -34,6 +41,7 @@ export function CalendarExportRow({ selection, disabled }) {
       />
       {isPending && progress && (
         <ProgressDialog
+          onStop={() => abortControllerRef.current.abort()}
           title={t('deviceCalendar.exporting')}
           message={t('deviceCalendar.progress', progress)}
           progress={progress.completedCount / progress.totalCount}
@@ -44,7 +52,7 @@ export function CalendarExportRow({ selection, disabled }) {
           title={t('deviceCalendar.deniedTitle')}
           message={t('deviceCalendar.deniedMessage')}
           onDismiss={reset}
-          actions={[{ label: t('common.openSettings'), onPress: leaveToSettings }]}
+          actions={[{ label: t('common.openSettings'), onPress: openPermissionSettings }]}
         />
       )}
       {result?.status === 'needsAccountCalendar' && (

@@ -5,15 +5,15 @@ import { Notice } from '../../components/Notice';
 import { QueryFailureNotice } from '../../components/QueryContent';
 import { TaskRow } from '../../components/TaskRow';
 import { SPACING } from '../../constants/tokens';
-import { useSelectedShiftCount, useShareCsv, useSharePdf } from '../../hooks/useExport';
+import { useSelectionSize, useShareCsv, useSharePdf } from '../../hooks/useExport';
 import { CalendarExportRow } from './CalendarExportRow';
 import { SelectionFields } from './SelectionFields';
 import { useExportOptions } from './useExportOptions';
 
-function CountNotice({ countQuery }) {
+function CountNotice({ sizeQuery }) {
   const { t } = useTranslation();
-  const count = countQuery.data;
-  if (countQuery.isError) return <QueryFailureNotice query={countQuery} />;
+  const count = sizeQuery.data?.shiftCount;
+  if (sizeQuery.isError) return <QueryFailureNotice query={sizeQuery} />;
   if (count === 0) return <Notice tone="tertiary" message={t('export.empty')} />;
   return (
     <Notice
@@ -27,25 +27,26 @@ export function ExportCard({ initialSelection, workplaces, statements }) {
   const { t } = useTranslation();
   const exportOptions = useExportOptions({ initialSelection, workplaces, statements });
   const { selection } = exportOptions;
-  const countQuery = useSelectedShiftCount(selection);
+  const sizeQuery = useSelectionSize(selection);
   const csvMutation = useShareCsv();
   const pdfMutation = useSharePdf();
-  const isEmpty = !countQuery.data;
+  const isExportDisabled = !sizeQuery.data?.shiftCount || sizeQuery.isPlaceholderData;
 
   return (
     <RowCard title={t('export.cardTitle')}>
       <SelectionFields
+        workRange={sizeQuery.data?.workRange ?? selection.range}
         exportOptions={exportOptions}
         initialSelection={initialSelection}
         workplaces={workplaces}
       />
-      <CountNotice countQuery={countQuery} />
+      <CountNotice sizeQuery={sizeQuery} />
       <View style={styles.rows}>
         <TaskRow
           icon="file-delimited-outline"
           title={t('export.csv')}
           description={t('export.csvHelp')}
-          disabled={isEmpty}
+          disabled={isExportDisabled}
           isPending={csvMutation.isPending}
           onPress={() => csvMutation.mutate({ selection, t })}
         />
@@ -53,11 +54,11 @@ export function ExportCard({ initialSelection, workplaces, statements }) {
           icon="file-document-outline"
           title={t('export.pdf')}
           description={t('export.pdfHelp')}
-          disabled={isEmpty}
+          disabled={isExportDisabled}
           isPending={pdfMutation.isPending}
           onPress={() => pdfMutation.mutate({ selection, t })}
         />
-        <CalendarExportRow selection={selection} disabled={isEmpty} />
+        <CalendarExportRow selection={selection} disabled={isExportDisabled} />
       </View>
     </RowCard>
   );

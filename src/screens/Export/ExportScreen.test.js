@@ -46,6 +46,41 @@ it('offers no export for an empty range', async () => {
   expect(getButton('Share CSV')).toBeDisabled();
 });
 
+it.each(['A pay period', 'Custom'])(
+  'starts the range "%s" on the displayed work dates',
+  async (rangeLabel) => {
+    const { fileStorage } = await openExport();
+
+    await selectOption('Range', rangeLabel);
+    await pressButton('Share CSV');
+
+    expect(fileStorage.files).toMatchObject([{ fileName: 'shimebi-2027-03-01_2027-03-31.csv' }]);
+  },
+);
+
+it('shows the progress of a calendar export', async () => {
+  const { deviceCalendar } = await renderApp({
+    shifts: [shift, buildShift({ date: '2027-03-11' })],
+  });
+  jest
+    .spyOn(deviceCalendar, 'saveEvent')
+    .mockResolvedValueOnce('1')
+    .mockReturnValue(new Promise(() => {}));
+  await openExportScreen();
+
+  await pressButton('Add to phone calendar');
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+it('distinguishes an unreadable file from an invalid one', async () => {
+  await openExport({ fileStorage: { pickFile: () => Promise.reject(new Error('EIO')) } });
+
+  await pressButton('Restore from a backup');
+
+  expect(screen.getByText('Couldn’t read the backup')).toBeOnTheScreen();
+});
+
 it('does not start a running export again', async () => {
   const sharePdf = jest.fn(() => new Promise(() => {}));
   await openExport({ fileStorage: { sharePdf } });
@@ -88,7 +123,7 @@ it('undoes a restore after a restart', async () => {
   await openExportScreen();
 
   await pressButton('Undo last restore');
-  await pressButton('Restore');
+  await pressButton('Undo restore');
 
   expect(await listStoredShifts(app)).toMatchObject([shift]);
 });
@@ -110,7 +145,7 @@ describe('Home’s backup reminder', () => {
   });
 
   it.each(['Save a backup', 'Remind me in 30 days'])(
-    'appears after 30 days until "%s" is pressed',
+    'is removed by "%s" after 30 days',
     async (label) => {
       await changeDataAndReturnOn('2027-05-06 12:00');
 

@@ -29,7 +29,7 @@ function CustomRangeFields({ range, onChange }) {
 }
 
 /** `exportOptions` is the result of `useExportOptions`. */
-export function SelectionFields({ exportOptions, initialSelection, workplaces }) {
+export function SelectionFields({ exportOptions, initialSelection, workplaces, workRange }) {
   const { t } = useTranslation();
   const today = useToday();
   const { options, updateOptions, rangeNames, statements } = exportOptions;
@@ -56,7 +56,11 @@ export function SelectionFields({ exportOptions, initialSelection, workplaces })
         <SelectInput
           label={t('shift.workplace')}
           options={[
-            { value: null, label: t('summary.allWorkplaces') },
+            {
+              value: null,
+              label: t('summary.allWorkplaces'),
+              disabled: options.rangeName === 'payPeriod',
+            },
             ...workplaces.map(toWorkplaceOption),
           ]}
           value={options.workplaceId}
@@ -68,7 +72,7 @@ export function SelectionFields({ exportOptions, initialSelection, workplaces })
         icon="calendar-range"
         options={rangeNames.map((value) => ({ value, label: formatRangeName(value) }))}
         value={options.rangeName}
-        onChange={(rangeName) => updateOptions({ rangeName })}
+        onChange={(rangeName) => updateOptions({ rangeName, customRange: workRange })}
       />
       {options.rangeName === 'payPeriod' && (
         <SelectInput

@@ -11,7 +11,7 @@ export function useExportOptions({ initialSelection, workplaces, statements: all
   const [options, setOptions] = useState({
     rangeName: initialSelection ? 'initial' : 'thisMonth',
     workplaceId: initialSelection?.workplaceId ?? null,
-    customRange: initialSelection?.range ?? getMonthRange(getMonth(today)),
+    customRange: null,
     statementKey: null,
   });
 
@@ -38,10 +38,15 @@ export function useExportOptions({ initialSelection, workplaces, statements: all
   const rangeName = options.rangeName in selections ? options.rangeName : 'thisMonth';
 
   return {
-    options: { ...options, rangeName, workplaceId, statementKey: statement?.key },
+    options: {
+      ...options,
+      rangeName,
+      workplaceId: selections[rangeName].workplaceId,
+      statementKey: statement?.key,
+    },
     updateOptions: (changedOptions) => setOptions({ ...options, ...changedOptions }),
     selection: selections[rangeName],
     rangeNames: Object.keys(selections),
-    statements,
+    statements: statements.filter(({ workplace }) => workplace.id === statement.workplace.id),
   };
 }

@@ -16,10 +16,13 @@ const BACKUP_INTERVAL_DAYS = 30;
 export function BackupReminderRow() {
   const { t } = useTranslation();
   const today = useToday();
-  const { backupAgeDate } = usePreferences().deviceState;
+  const { backupReminderStartDate } = usePreferences().deviceState;
   const saveMutation = useSaveBackup();
   const postponeMutation = usePostponeBackupReminder();
-  if (backupAgeDate === null || countDaysBetween(backupAgeDate, today) < BACKUP_INTERVAL_DAYS)
+  if (
+    backupReminderStartDate === null ||
+    countDaysBetween(backupReminderStartDate, today) < BACKUP_INTERVAL_DAYS
+  )
     return null;
 
   return (
