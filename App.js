@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './src/components/AppearanceProvider';
+import { TapSuppressor } from './src/components/TapSuppressor';
 import { FONT_FAMILY } from './src/constants/typography';
 import { ServiceProvider } from './src/contexts/ServiceContext';
 import { DEFAULT_SETTINGS } from './src/domain/schemas/settings';
@@ -48,6 +49,7 @@ export function App({ adapters }) {
           </ServiceProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapSuppressor />
     </GestureHandlerRootView>
   );
 }

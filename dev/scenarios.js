@@ -25,6 +25,7 @@ async function openSeededDatabase(buildBackup = buildSampleBackup) {
 
 async function openUnwritableDatabase() {
   const connection = await openSeededDatabase();
+  await updateDeviceState(connection, { hasRequestedPermission: true });
   injectWriteFailure(connection, () => true);
   return connection;
 }
@@ -53,7 +54,10 @@ const SCENARIOS = {
     deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }),
   },
   'account-calendar': { deviceCalendar: createFakeDeviceCalendar({ allowsLocalCalendar: false }) },
-  'write-failure': { openDatabase: openUnwritableDatabase },
+  'write-failure': {
+    openDatabase: openUnwritableDatabase,
+    notifier: createFakeNotifier({ permission: 'granted' }),
+  },
   'open-failure': {
     openDatabase: () => Promise.reject(new Error('SQLITE_CANTOPEN: injected open failure')),
   },

@@ -8,13 +8,15 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { LIGHT_COLORS } from '../constants/colors';
-import { deduplicateById } from '../domain/collections';
+import { deduplicateById, indexById } from '../domain/collections';
 import { escapeHtml } from '../formatters/text';
+import { registerPressHandlers } from './notificationPresses';
 
 // Installed by plugins/withAndroidResources.js.
 const SMALL_ICON = 'ic_notification';
 // Notifee throws for a timestamp that is past by the time it validates the trigger.
 const MIN_DELAY_MS = 1000;
+const MAX_DELIVERY_DELAY_MS = 2 * 60 * 60 * 1000;
 
 async function getPermissionStatus() {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -57,20 +59,35 @@ async function createTrigger({ id, timestamp, channel, title, body, target }, al
   );
 }
 
+// An inexact alarm can still be pending after its time.
+function isAwaitingDelivery({ timestamp }) {
+  const delayMs = Date.now() - timestamp;
+  return delayMs >= 0 && delayMs < MAX_DELIVERY_DELAY_MS;
+}
+
 // On Android, cancelling every trigger resolves before its database delete, which can then erase
 // new triggers. Cancelling only obsolete ids avoids that race.
-async function cancelTriggersExcept(retainedIds) {
-  const obsoleteIds = (await notifee.getTriggerNotificationIds()).filter(
-    (id) => !retainedIds.includes(id),
-  );
+async function cancelObsoleteTriggers(isCurrent) {
+  const obsoleteIds = (await notifee.getTriggerNotifications())
+    .map(({ notification, trigger }) => ({
+      id: notification.id,
+      timestamp: Number(trigger.timestamp),
+    }))
+    .filter((trigger) => !isCurrent(trigger) && !isAwaitingDelivery(trigger))
+    .map(({ id }) => id);
   if (obsoleteIds.length > 0) await notifee.cancelTriggerNotifications(obsoleteIds);
 }
 
 /** Replaces the pending set with `items`. Resolves to `ok`, `denied`, or `error` when an item failed. */
 async function scheduleItems(items) {
-  if ((await getPermissionStatus()) !== 'granted') return 'denied';
-  await cancelTriggersExcept(items.map(({ id }) => id));
-  // A channel's sound cannot be changed after its creation.
+  const itemsById = indexById(items);
+  if ((await getPermissionStatus()) !== 'granted') {
+    // An outdated trigger would fire if the permission were granted while the app is closed.
+    await cancelObsoleteTriggers(({ id, timestamp }) => itemsById.get(id)?.timestamp === timestamp);
+    return 'denied';
+  }
+  await cancelObsoleteTriggers(({ id }) => itemsById.has(id));
+  // A channel must exist before its triggers, and its sound cannot be changed later.
   for (const channel of deduplicateById(items.map((item) => item.channel))) {
     await notifee.createChannel({
       ...channel,
@@ -94,47 +111,13 @@ async function scheduleItems(items) {
 
 /** Call once from the entry file: Notifee requires its background handler before the app mounts. */
 export function createNotifier() {
-  let pressListener = null;
-  let undeliveredNotification = null;
-  let lastPressedId = null;
-
-  function deliverPress(notification) {
-    lastPressedId = notification.id;
-    undeliveredNotification = pressListener ? null : notification;
-    pressListener?.(notification.data);
-  }
-
-  async function handleEvent({ type, detail }) {
-    if (type === EventType.PRESS) deliverPress(detail.notification);
-  }
-
-  // Android can report the press that launched the app both here and as an event.
-  async function deliverInitialPress() {
-    const initialPress = await notifee.getInitialNotification();
-    if (initialPress && initialPress.notification.id !== lastPressedId)
-      deliverPress(initialPress.notification);
-  }
-
-  /** Calls `listener(target)` for each press, including one from before the subscription. */
-  function subscribeToPresses(listener) {
-    pressListener = listener;
-    if (undeliveredNotification) deliverPress(undeliveredNotification);
-    if (Platform.OS === 'android') deliverInitialPress();
-    return () => {
-      pressListener = null;
-    };
-  }
-
-  notifee.onBackgroundEvent(handleEvent);
-  notifee.onForegroundEvent(handleEvent);
-
   return {
     schedule: scheduleItems,
-    cancelAll: () => cancelTriggersExcept([]),
+    cancelAll: () => cancelObsoleteTriggers(() => false),
     permissionStatus: getPermissionStatus,
     requestPermission: () => notifee.requestPermission(),
     getDeliveryStatus,
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-    subscribeToPresses,
+    subscribeToPresses: registerPressHandlers(),
   };
 }

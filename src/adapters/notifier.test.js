@@ -24,6 +24,12 @@ function setNativeSettings({ authorizationStatus = 1, alarm = 1 } = {}) {
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
 }
 
+function setPendingTriggers(items) {
+  notifee.getTriggerNotifications.mockResolvedValue(
+    items.map(({ id, timestamp }) => ({ notification: { id }, trigger: { timestamp } })),
+  );
+}
+
 async function scheduleOneItem(overrides) {
   await createNotifier().schedule([buildItem(overrides)]);
   const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
@@ -44,7 +50,7 @@ async function collectPresses(notifier) {
 beforeEach(() => {
   jest.clearAllMocks();
   setNativeSettings();
-  notifee.getTriggerNotificationIds.mockResolvedValue([]);
+  setPendingTriggers([]);
   notifee.getChannels.mockResolvedValue([]);
   notifee.getInitialNotification.mockResolvedValue(null);
 });
@@ -69,27 +75,57 @@ describe('schedule', () => {
   });
 
   it('cancels only obsolete triggers', async () => {
-    notifee.getTriggerNotificationIds.mockResolvedValue(['shift-1', 'shift-2']);
+    setPendingTriggers([buildItem(), buildItem({ id: 'shift-2' })]);
 
     await scheduleOneItem();
 
     expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[['shift-2']]]);
   });
 
-  it('enables sound for the channel and for iOS', async () => {
-    const { notification } = await scheduleOneItem();
+  it('keeps a trigger that is due but not yet delivered', async () => {
+    setPendingTriggers([buildItem({ id: 'shift-2', timestamp: Date.now() - 300_000 })]);
 
-    expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({ id: 'shift', sound: 'default' });
-    expect(notification.ios.sound).toBe('default');
+    await scheduleOneItem();
+
+    expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
   });
 
-  it('sets the monochrome icon, the press action and the target', async () => {
-    const { notification } = await scheduleOneItem();
+  it('cancels the trigger of a moved shift without permission', async () => {
+    setNativeSettings({ authorizationStatus: 0 });
+    setPendingTriggers([buildItem({ timestamp: Date.now() + 999_000 })]);
 
-    expect(notification).toMatchObject({
-      data: { shiftId: '1' },
-      android: { smallIcon: 'ic_notification', pressAction: { id: 'default' } },
-    });
+    await createNotifier().schedule([buildItem()]);
+
+    expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[['shift-1']]]);
+  });
+
+  it('creates the channel with sound', async () => {
+    await scheduleOneItem();
+
+    expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({ id: 'shift', sound: 'default' });
+  });
+
+  it('creates the channel before its trigger', async () => {
+    await scheduleOneItem();
+
+    expect(notifee.createChannel.mock.invocationCallOrder[0]).toBeLessThan(
+      notifee.createTriggerNotification.mock.invocationCallOrder[0],
+    );
+  });
+
+  it.each([
+    ['ios.sound', 'default'],
+    ['android.smallIcon', 'ic_notification'],
+    ['android.pressAction.id', 'default'],
+    ['data', { shiftId: '1' }],
+  ])('sets %s', async (propertyPath, expected) => {
+    expect((await scheduleOneItem()).notification).toHaveProperty(propertyPath, expected);
+  });
+
+  it('resolves to error when an item fails', async () => {
+    notifee.createTriggerNotification.mockRejectedValueOnce(new Error('injected failure'));
+
+    expect(await createNotifier().schedule([buildItem()])).toBe('error');
   });
 
   it('escapes HTML on Android only', async () => {
@@ -119,7 +155,7 @@ describe('schedule', () => {
 });
 
 it('cancels all by id, which leaves displayed notifications', async () => {
-  notifee.getTriggerNotificationIds.mockResolvedValue(['shift-1']);
+  setPendingTriggers([buildItem()]);
 
   await createNotifier().cancelAll();
 

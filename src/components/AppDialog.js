@@ -1,16 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens';
-import { registerOpenDialog, suppressDoubleTap } from '../stores/interactionStore';
+import { registerOpenDialog } from '../stores/interactionStore';
 import { AppButton } from './AppButton';
 import { AppText, SecondaryText } from './AppText';
-
-function runAction({ onPress }) {
-  suppressDoubleTap();
-  onPress();
-}
 
 /**
  * A modal dialog, open while mounted. `actions` holds `AppButton` props. With `onDismiss`, a
@@ -21,7 +16,8 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
   const { colors } = useTheme();
   // An open keyboard would cover the dialog's buttons.
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => registerOpenDialog(), []);
+  const dismissDialog = useEffectEvent(() => onDismiss?.());
+  useEffect(() => registerOpenDialog(() => dismissDialog()), []);
 
   return (
     <Portal>
@@ -45,7 +41,7 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
               <AppButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
             )}
             {actions.map((action) => (
-              <AppButton key={action.label} {...action} onPress={() => runAction(action)} />
+              <AppButton key={action.label} {...action} />
             ))}
           </View>
         </View>

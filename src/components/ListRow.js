@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.sm,
   },
-  value: { maxWidth: '45%', marginRight: -SPACING.xs, textAlign: 'right' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   disabled: { opacity: 0.4 },
 });

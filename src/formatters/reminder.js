@@ -15,7 +15,7 @@ function formatShiftContent({ shift, workplace }, t) {
 
 function formatPaydayContent({ paymentDate, workplaces }, t) {
   return {
-    title: t('summary.payday', { date: formatDate(paymentDate, t) }),
+    title: t('reminder.paydayTitle', { date: formatDate(paymentDate, t) }),
     body: formatWorkplaceNames(workplaces, t),
     target: { paymentDate },
   };

@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useServiceContext } from '../contexts/ServiceContext';
 import { hasReminderTarget, syncReminders } from '../services/reminderService';
-import { requestReminderSync, useReminderSyncStore } from '../stores/reminderSyncStore';
+import { dismissOpenDialogs } from '../stores/interactionStore';
+import {
+  requestReminderSync,
+  setReminderSyncStatus,
+  useReminderSyncStore,
+} from '../stores/reminderSyncStore';
 import { PERMISSIONS_QUERY_NAME } from './usePermissions';
 
 /** Synchronizes reminders at launch, on foreground, on a language change and on each request. */
@@ -24,9 +29,11 @@ export function useReminderSync() {
 
   useEffect(() => {
     syncReminders(serviceContext, t)
-      // A failure must not fail the save before it; the next run replaces the whole set.
-      .catch(() => {})
-      .then(() => queryClient.invalidateQueries({ queryKey: [PERMISSIONS_QUERY_NAME] }));
+      .catch(() => 'error')
+      .then((status) => {
+        setReminderSyncStatus(status);
+        return queryClient.invalidateQueries({ queryKey: [PERMISSIONS_QUERY_NAME] });
+      });
   }, [requestCount, serviceContext, queryClient, t]);
 }
 
@@ -37,6 +44,7 @@ export function useReminderPresses() {
 
   useEffect(() => {
     async function openTarget(target) {
+      dismissOpenDialogs();
       if (await hasReminderTarget(serviceContext, target))
         navigation.navigate(target.shiftId ? 'ShiftEditor' : 'Payday', target);
       else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

@@ -791,6 +791,7 @@ export const en = {
       shift: 'Shift reminders',
       payday: 'Payday reminders',
     },
+    paydayTitle: 'Payday {{date}}',
   },
   settings: {
     reminders: 'Reminders',
@@ -821,17 +822,22 @@ export const en = {
     firstDayOfWeek: 'Week starts on',
     forNewWorkplaces: 'For new workplaces',
     yourData: 'Your data',
+    syncFailed: 'Some reminders couldn’t be set.',
   },
   permissions: {
     title: 'Permissions',
     notifications: 'Notifications',
     exactAlarms: 'Exact alarms',
-    exactAlarmsHelp: 'Without it, reminders can be an hour late or more',
     calendar: 'Calendar',
     statuses: {
       granted: 'Allowed',
       denied: 'Off',
       undetermined: 'Not asked yet',
+    },
+    deniedHelp: {
+      notifications: 'Tap to allow reminders in system settings',
+      exactAlarms: 'Reminders can be an hour late or more. Tap to allow.',
+      calendar: 'Needed for calendar export. Tap to allow.',
     },
   },
   upgrade: {
@@ -843,10 +849,11 @@ export const en = {
     purchased: 'Ads removed',
     thanks: 'Thank you for supporting Shimebi.',
     unavailable: "Purchases aren't available right now",
-    purchaseFailed: 'The purchase didn’t go through.',
+    purchaseFailed: 'The purchase didn’t go through. Check your connection.',
     restore: 'Restore purchase',
-    restoreFailed: 'Couldn’t check your purchases.',
+    restoreFailed: 'Couldn’t check your purchases with the store.',
     nothingToRestore: 'No earlier purchase was found',
+    notSaved: 'Your purchase is complete, but this phone couldn’t save it.',
   },
   about: {
     title: 'About',

@@ -18,7 +18,7 @@ import { WorkplaceEditorScreen } from '../screens/WorkplaceEditor/WorkplaceEdito
 import { YearScreen } from '../screens/Year/YearScreen';
 import { YearSettingsScreen } from '../screens/YearSettings/YearSettingsScreen';
 import { suppressDoubleTap } from '../stores/interactionStore';
-import { InteractionGuard } from './InteractionGuard';
+import { DialogBackground } from './DialogBackground';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -43,7 +43,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <InteractionGuard>
+      <DialogBackground>
         <Stack.Navigator
           screenOptions={screenOptions}
           screenListeners={{ blur: suppressDoubleTap }}
@@ -72,7 +72,7 @@ export function RootNavigator() {
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
         </Stack.Navigator>
-      </InteractionGuard>
+      </DialogBackground>
     </NavigationContainer>
   );
 }

@@ -8,7 +8,7 @@ import {
   listUpcomingPeriods,
 } from '../domain/paySchedule';
 
-const MAX_PERIOD_DAYS = 31;
+const MAX_DATES_PER_PAYDAY = 31;
 
 /** Reads the paydays of `workplaces` in `paymentRange`, and only the shifts that they pay. */
 export async function readPaydays(connection, workplaces, paymentRange) {
@@ -38,7 +38,7 @@ export async function readPaymentDatesWithShifts(connection, workplace, { today,
   const { startDate } = getBoundingRange(
     listUpcomingPeriods(workplace, today, 2).map((period) => period.startDate),
   );
-  const limit = (minCount + 1) * MAX_PERIOD_DAYS;
+  const limit = (minCount + 1) * MAX_DATES_PER_PAYDAY;
   const shiftDates = await listShiftDates(connection, {
     workplaceId: workplace.id,
     startDate,

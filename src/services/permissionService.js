@@ -1,18 +1,24 @@
 // A permission status is `granted`, `denied` or `undetermined`.
 import { getDeviceState, updateDeviceState } from '../database/deviceStateRepository';
 
+function recordPermissionRequest(database) {
+  return database.runTransaction((connection) =>
+    updateDeviceState(connection, { hasRequestedPermission: true }),
+  );
+}
+
 /** Android reports `denied` before the first prompt, so the app records whether it has asked. */
 export async function getNotificationPermission({ database, notifier }) {
   const status = await notifier.permissionStatus();
   const { hasRequestedPermission } = await database.runQuery(getDeviceState);
+  // Before Android 13, the permission starts as granted without a prompt.
+  if (status === 'granted' && !hasRequestedPermission) await recordPermissionRequest(database);
   return status === 'denied' && !hasRequestedPermission ? 'undetermined' : status;
 }
 
 export async function requestNotificationPermission({ database, notifier }) {
   await notifier.requestPermission();
-  await database.runTransaction((connection) =>
-    updateDeviceState(connection, { hasRequestedPermission: true }),
-  );
+  await recordPermissionRequest(database);
 }
 
 /** `exactAlarms` is null on a platform without that permission. */

@@ -8,16 +8,19 @@ import { formatReminder } from '../formatters/reminder';
 import { readPayday, readPaymentDatesWithShifts } from './paydayService';
 import { getNotificationPermission, requestNotificationPermission } from './permissionService';
 
+// A wall-clock start can differ from its instant by this much at a daylight saving change.
+const DAYLIGHT_SAVING_MIN = 60;
+
 export function loadReminders({ database, clock }) {
   const now = clock.now();
   return database.runQuery(async (connection) => {
     const settings = await getSettings(connection);
     const workplaces = await listWorkplaces(connection);
-    const shifts = await listNextShifts(
-      connection,
-      toWallClock(offsetInstant(now, settings.shiftLeadMin)),
-      MAX_REMINDERS,
+    const searchStart = toWallClock(
+      offsetInstant(now, settings.shiftLeadMin - DAYLIGHT_SAVING_MIN),
     );
+    // Twice the limit, because the reminders of the first of these shifts can be past.
+    const shifts = await listNextShifts(connection, searchStart, 2 * MAX_REMINDERS);
     const payments = [];
     for (const workplace of workplaces) {
       // One more than the limit, because the reminder for today may be past.

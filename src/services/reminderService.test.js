@@ -54,6 +54,10 @@ it('omits a shift whose lead time is already past', async () => {
   expect(items).toMatchObject([{ id: 'payday-2027-05-25' }]);
 });
 
+it('omits today’s payday once its reminder time is past', async () => {
+  expect(await listScheduledItems({ shifts: [buildShift()], now: '2027-04-25 09:01' })).toEqual([]);
+});
+
 // `npm test` also runs this file in America/Los_Angeles, where clocks advance on March 14, 2027.
 it('keeps the clock time for a one-day lead across a daylight saving change', async () => {
   const items = await listScheduledItems({

@@ -2,18 +2,32 @@ import { create } from 'zustand';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-export const useInteractionStore = create(() => ({ openDialogCount: 0, isSuppressingTaps: false }));
+// `dialogDismissers` holds the dismiss callback of each open dialog.
+export const useInteractionStore = create(() => ({
+  dialogDismissers: [],
+  isSuppressingTaps: false,
+}));
 
-/** Counts an open dialog until the returned function is called. */
-export function registerOpenDialog() {
-  useInteractionStore.setState(({ openDialogCount }) => ({ openDialogCount: openDialogCount + 1 }));
-  return () =>
-    useInteractionStore.setState(({ openDialogCount }) => ({
-      openDialogCount: openDialogCount - 1,
-    }));
+function setDialogDismissers(dialogDismissers) {
+  useInteractionStore.setState({ dialogDismissers });
+  suppressDoubleTap();
 }
 
-/** Keeps the second tap of a double tap from reaching the screen that replaces the current one. */
+/** Registers an open dialog until the returned function is called. */
+export function registerOpenDialog(dismissDialog) {
+  const { getState } = useInteractionStore;
+  setDialogDismissers([...getState().dialogDismissers, dismissDialog]);
+  return () =>
+    setDialogDismissers(
+      getState().dialogDismissers.filter((dismisser) => dismisser !== dismissDialog),
+    );
+}
+
+export function dismissOpenDialogs() {
+  for (const dismissDialog of useInteractionStore.getState().dialogDismissers) dismissDialog();
+}
+
+/** Keeps the second tap of a double tap from reaching a screen or dialog that has just appeared. */
 export function suppressDoubleTap() {
   useInteractionStore.setState({ isSuppressingTaps: true });
   setTimeout(

@@ -3,7 +3,7 @@ import { createIntegerSchema, incomeSchema, timeSchema, timestampSchema } from '
 
 export const SHIFT_LEAD_MINUTES = [0, 30, 60, 120, 1440];
 export const LOCALES = ['system', 'en', 'ja'];
-export const THEMES = ['system', 'light', 'dark'];
+export const THEME_NAMES = ['system', 'light', 'dark'];
 
 export const settingsSchema = z.object({
   shiftLeadMin: z.number().refine((leadMin) => SHIFT_LEAD_MINUTES.includes(leadMin), 'required'),
@@ -14,7 +14,7 @@ export const settingsSchema = z.object({
   lastBackupAt: timestampSchema.nullable().default(null),
   nightStart: timeSchema.default('22:00'),
   nightEnd: timeSchema.default('05:00'),
-  theme: z.enum(THEMES).default('system'),
+  theme: z.enum(THEME_NAMES).default('system'),
   firstDayOfWeek: createIntegerSchema(0, 1, 'required').default(0),
   annualIncomeLimit: incomeSchema.nullable().default(null),
   annualIncomeIncludesTransport: z.boolean().default(false),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
-import { LOCALES, THEMES } from '../../domain/schemas/settings';
+import { LOCALES, THEME_NAMES } from '../../domain/schemas/settings';
 import { formatWeekday } from '../../formatters/date';
 import { ChoiceRow, TimeRow } from './SettingRows';
 
@@ -8,6 +8,11 @@ const FIRST_WEEKDAYS = [0, 1];
 
 export function GeneralCard({ settings, onChange }) {
   const { t } = useTranslation();
+  const nightDescription = t(
+    settings.nightStart === settings.nightEnd
+      ? 'workplace.noNightWindow'
+      : 'settings.forNewWorkplaces',
+  );
   return (
     <RowCard title={t('settings.general')}>
       <ChoiceRow
@@ -21,7 +26,7 @@ export function GeneralCard({ settings, onChange }) {
       <ChoiceRow
         icon="theme-light-dark"
         title={t('settings.theme')}
-        values={THEMES}
+        values={THEME_NAMES}
         formatValue={(theme) => t(`settings.themes.${theme}`)}
         value={settings.theme}
         onChange={(theme) => onChange({ theme })}
@@ -37,14 +42,14 @@ export function GeneralCard({ settings, onChange }) {
       <TimeRow
         icon="weather-night"
         title={t('workplace.nightStart')}
-        description={t('settings.forNewWorkplaces')}
+        description={nightDescription}
         value={settings.nightStart}
         onChange={(nightStart) => onChange({ nightStart })}
       />
       <TimeRow
         icon="weather-sunset-up"
         title={t('workplace.nightEnd')}
-        description={t('settings.forNewWorkplaces')}
+        description={nightDescription}
         value={settings.nightEnd}
         onChange={(nightEnd) => onChange({ nightEnd })}
       />

@@ -7,15 +7,16 @@ import { useChangePermission } from '../../hooks/usePermissions';
 
 const STATUS_TONES = { granted: 'secondary', denied: 'tertiary', undetermined: 'neutral' };
 
-function PermissionRow({ permissionName, status, ...rowProps }) {
+function PermissionRow({ permissionName, status, icon }) {
   const { t } = useTranslation();
   const changeMutation = useChangePermission();
   return (
     <ListRow
       title={t(`permissions.${permissionName}`)}
+      description={status === 'denied' && t(`permissions.deniedHelp.${permissionName}`)}
       accessory={<Tag tone={STATUS_TONES[status]} label={t(`permissions.statuses.${status}`)} />}
       onPress={() => changeMutation.mutate({ permissionName, status })}
-      {...rowProps}
+      icon={icon}
     />
   );
 }
@@ -34,12 +35,7 @@ export function PermissionsCard({ permissionsQuery }) {
         />
       )}
       {exactAlarms && (
-        <PermissionRow
-          icon="alarm"
-          permissionName="exactAlarms"
-          status={exactAlarms}
-          description={exactAlarms === 'denied' && t('permissions.exactAlarmsHelp')}
-        />
+        <PermissionRow icon="alarm" permissionName="exactAlarms" status={exactAlarms} />
       )}
       {calendar && (
         <PermissionRow icon="calendar-outline" permissionName="calendar" status={calendar} />

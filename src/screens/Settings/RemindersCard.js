@@ -1,30 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { layoutStyles } from '../../components/layoutStyles';
+import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Touchable } from '../../components/Touchable';
 import { ICON_SIZE, RADIUS, SPACING } from '../../constants/tokens';
 import { SHIFT_LEAD_MINUTES } from '../../domain/schemas/settings';
 import { useOpenSystemSettings } from '../../hooks/useSystemSettings';
+import { requestReminderSync, useReminderSyncStore } from '../../stores/reminderSyncStore';
 import { ChoiceRow, TimeRow } from './SettingRows';
 
 function EnablePrompt() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const openSystemSettings = useOpenSystemSettings();
   return (
-    <Touchable
-      onPress={() => openSystemSettings()}
-      style={[layoutStyles.row, styles.prompt, { backgroundColor: colors.tertiaryContainer }]}
-    >
-      <AppText variant="labelLarge" color="tertiary" style={layoutStyles.fill}>
+    <Touchable onPress={() => openSystemSettings()} style={[layoutStyles.row, styles.prompt]}>
+      <AppText variant="labelLarge" color="tertiary" style={layoutStyles.shrink}>
         {t('settings.enableInSystem')}
       </AppText>
-      <AppIcon name="open-in-new" size={ICON_SIZE.md} color="tertiary" />
+      <AppIcon name="open-in-new" size={ICON_SIZE.sm} color="tertiary" />
     </Touchable>
   );
 }
@@ -33,6 +30,7 @@ function EnablePrompt() {
 export function RemindersCard({ settings, permissions, onChange }) {
   const { t } = useTranslation();
   const { shiftLeadMin, paydayReminder, paydayReminderTime } = settings;
+  const hasSyncFailed = useReminderSyncStore((state) => state.hasFailed);
 
   function isBlocked(channelId) {
     return (
@@ -65,13 +63,22 @@ export function RemindersCard({ settings, permissions, onChange }) {
         value={paydayReminderTime}
         onChange={(value) => onChange({ paydayReminderTime: value })}
       />
+      {hasSyncFailed && (
+        <Notice
+          tone="error"
+          message={t('settings.syncFailed')}
+          action={{ label: t('common.retry'), onPress: requestReminderSync }}
+        />
+      )}
     </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: {
-    marginLeft: ICON_SIZE.lg + SPACING.md,
+    alignSelf: 'flex-start',
+    marginTop: -SPACING.md,
+    marginLeft: ICON_SIZE.lg,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },

@@ -78,3 +78,13 @@ it('shows exact alarms as allowed after they are enabled from their row', async 
 
   expect(getButton('Exact alarms')).toHaveTextContent(/Allowed/);
 });
+
+it('schedules the reminders on Retry after a failure', async () => {
+  const notifier = createFakeNotifier();
+  jest.spyOn(notifier, 'schedule').mockResolvedValueOnce('error');
+  await openSettings({ shifts: [buildShift()], adapters: { notifier } });
+
+  await pressButton('Retry');
+
+  expect(notifier.items).toHaveLength(1);
+});

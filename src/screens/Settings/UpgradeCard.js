@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Card, RowCard } from '../../components/Card';
@@ -7,19 +8,31 @@ import { Notice } from '../../components/Notice';
 import { SPACING } from '../../constants/tokens';
 import { useProduct, usePurchase, useRestorePurchase } from '../../hooks/usePurchase';
 
-function FailureNotice({ mutation, message }) {
+/** Reports the latest of the two billing requests if it failed. */
+function FailureNotice({ purchaseMutation, restoreMutation }) {
   const { t } = useTranslation();
-  if (!mutation.isError && mutation.data !== 'error') return null;
+  const isPurchase = purchaseMutation.submittedAt > restoreMutation.submittedAt;
+  const { data: status, isError, mutate } = isPurchase ? purchaseMutation : restoreMutation;
+  // `Billing` reports its errors as a status, so a rejection is a failure to store the unlock.
+  if (isError)
+    return (
+      <Notice
+        tone="error"
+        message={t('upgrade.notSaved')}
+        action={{ label: t('common.retry'), onPress: () => restoreMutation.mutate() }}
+      />
+    );
+  if (status !== 'error') return null;
   return (
     <Notice
       tone="error"
-      message={message}
-      action={{ label: t('common.retry'), onPress: () => mutation.mutate() }}
+      message={t(isPurchase ? 'upgrade.purchaseFailed' : 'upgrade.restoreFailed')}
+      action={{ label: t('common.retry'), onPress: () => mutate() }}
     />
   );
 }
 
-function PurchaseButton({ purchaseMutation }) {
+function PurchaseButton({ purchaseMutation, disabled }) {
   const { t } = useTranslation();
   const { data: product, isFetching, refetch } = useProduct();
   if (isFetching) return <AppButton variant="tonal" label={t('upgrade.loading')} isLoading />;
@@ -38,6 +51,7 @@ function PurchaseButton({ purchaseMutation }) {
       variant="contained"
       label={isPending ? t('upgrade.purchasing') : t('upgrade.purchase', { price: product.price })}
       isLoading={isPending}
+      disabled={disabled}
       onPress={() => mutate()}
     />
   );
@@ -62,16 +76,20 @@ export function UpgradeCard({ isPurchased }) {
   }
 
   return (
-    <Card title={t('upgrade.title')} gap={SPACING.sm}>
+    <Card title={t('upgrade.title')} gap={SPACING.sm} style={styles.card}>
       <AppText>{t('upgrade.description')}</AppText>
-      <PurchaseButton purchaseMutation={purchaseMutation} />
-      <FailureNotice mutation={purchaseMutation} message={t('upgrade.purchaseFailed')} />
+      <PurchaseButton purchaseMutation={purchaseMutation} disabled={restoreMutation.isPending} />
+      <FailureNotice purchaseMutation={purchaseMutation} restoreMutation={restoreMutation} />
       <AppButton
         label={t('upgrade.restore')}
         isLoading={restoreMutation.isPending}
+        disabled={purchaseMutation.isPending}
         onPress={() => restoreMutation.mutate()}
       />
-      <FailureNotice mutation={restoreMutation} message={t('upgrade.restoreFailed')} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+});

@@ -10,7 +10,7 @@ async function openSettings(billing, settings) {
   return billing;
 }
 
-it('is usable while the store is slow', async () => {
+it('shows the price as loading while the store is slow', async () => {
   await openSettings(createFakeBilling({ delayMs: 30_000 }));
 
   expect(getButton('Checking the price')).toBeBusy();
