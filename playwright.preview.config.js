@@ -13,10 +13,13 @@ const SCREENSHOT_VARIANTS = {
 module.exports = {
   ...baseConfig,
   use: { ...baseConfig.use, baseURL: `http://localhost:${PORT}` },
-  projects: Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
-    name: `screenshots/${variant}`,
-    testMatch: '*.states.js',
-    use: { deviceScaleFactor: 2, ...options },
-  })),
+  projects: [
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.js', workers: 1 },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
+      name: `screenshots/${variant}`,
+      testMatch: '*.states.js',
+      use: { deviceScaleFactor: 2, ...options },
+    })),
+  ],
   webServer: { ...baseConfig.webServer, command: 'npm run preview', port: PORT, timeout: 600_000 },
 };

@@ -3,7 +3,6 @@ import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
-  EventType,
   TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';

@@ -84,3 +84,6 @@ export const PAY_PART_COLORS = {
 };
 
 export const CARD_SHADOW = '0px 1px 3px rgba(16, 32, 64, 0.12)';
+
+/** Hexadecimal alpha suffixes for a `#RRGGBB` colour. */
+export const TINT_ALPHA = { shiftLabel: '29', selection: '14' };

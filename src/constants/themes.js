@@ -1,12 +1,12 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { DARK_COLORS, FIXED_COLORS, LIGHT_COLORS } from './colors';
 import { TEXT_VARIANTS } from './typography';
 
-// Assigns every colour that Paper reads, because its defaults are purple.
-function createTheme(baseTheme, colors) {
+// Assigns every colour that Paper reads, because its defaults are purple. PaperProvider merges in
+// the other defaults; importing its base themes would add all of Paper to the bundle.
+function createTheme(colors, isDark) {
   const { surface, onSurface } = colors;
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: TEXT_VARIANTS,
     colors: {
       ...colors,
@@ -33,6 +33,6 @@ function createTheme(baseTheme, colors) {
 }
 
 export const THEMES = {
-  light: createTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: createTheme(MD3DarkTheme, DARK_COLORS),
+  light: createTheme(LIGHT_COLORS, false),
+  dark: createTheme(DARK_COLORS, true),
 };

@@ -6,6 +6,7 @@ import { loadSelectionSize, loadRecentStatements } from '../services/exportSelec
 import { shareCsv, sharePdf } from '../services/exportService';
 import { showSnackbar } from '../stores/snackbarStore';
 import { useToday } from './useClock';
+import { PERMISSIONS_QUERY_NAME } from './usePermissions';
 import { useActionMutation, useExclusiveMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
 import { showWriteSuccess } from './useUndo';
@@ -42,9 +43,12 @@ export function useSharePdf() {
 
 export function useExportToCalendar() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useExportMutation(exportToCalendar, {
     failureKey: 'deviceCalendar.failed',
     onSuccess: ({ status, eventCount }) => {
+      // The export can have prompted for the calendar permission.
+      queryClient.invalidateQueries({ queryKey: [PERMISSIONS_QUERY_NAME] });
       if (status === 'exported')
         showWriteSuccess(t('deviceCalendar.exported', { count: eventCount }));
     },

@@ -6,7 +6,7 @@ import { useScreenQuery } from './useServiceQuery';
 export const PERMISSIONS_QUERY_NAME = 'permissions';
 
 export function usePermissions() {
-  // A permission also changes outside this screen, so each focus reloads it.
+  // A permission also changes outside this screen, so each visit reloads it.
   return useScreenQuery(PERMISSIONS_QUERY_NAME, loadPermissions, undefined, { staleTime: 0 });
 }
 

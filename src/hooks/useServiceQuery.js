@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useServiceContext } from '../contexts/ServiceContext';
@@ -20,10 +20,15 @@ export function useServiceQuery(queryName, loadData, parameters, queryOptions) {
   });
 }
 
-/** A query for what a screen displays. After a commit, a hidden screen reloads on its next focus. */
+/**
+ * A query for what a screen displays. A commit reloads it only in the top stack screen and in the
+ * selected tab, which an editor returns to. Other screens reload when they are shown again.
+ */
 export function useScreenQuery(queryName, loadData, parameters, queryOptions) {
+  const { key } = useRoute();
+  const isCurrentRoute = useNavigationState(({ routes, index }) => routes[index].key === key);
   return useServiceQuery(queryName, loadData, parameters, {
-    subscribed: useIsFocused(),
+    subscribed: isCurrentRoute,
     gcTime: SCREEN_CACHE_TIMEOUT_MS,
     ...queryOptions,
   });

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { TINT_ALPHA } from '../../constants/colors';
 import { MAX_FIXED_FONT_SCALE, RADIUS } from '../../constants/tokens';
 import { getWeekday, splitDate } from '../../domain/date';
 import { getHolidayNames, SATURDAY, SUNDAY } from '../../domain/holidays';
@@ -56,7 +57,7 @@ export const DayCell = memo(function DayCell({
         <View
           style={[
             styles.selection,
-            { borderColor: colors.primary, backgroundColor: `${colors.primary}14` },
+            { borderColor: colors.primary, backgroundColor: colors.primary + TINT_ALPHA.selection },
           ]}
         />
       )}

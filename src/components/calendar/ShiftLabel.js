@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FIXED_COLORS } from '../../constants/colors';
+import { FIXED_COLORS, TINT_ALPHA } from '../../constants/colors';
 import { MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
 import { DAYS_PER_WEEK } from '../../domain/date';
 import { AppText } from '../AppText';
@@ -28,7 +28,9 @@ export function ShiftLabel({ text, color, isFilled, hasDot = true }) {
   const hasRoomForDot = estimateTextWidth(text) + DOT_WIDTH <= labelWidth;
 
   return (
-    <View style={[styles.label, { backgroundColor: isFilled ? color : `${color}29` }]}>
+    <View
+      style={[styles.label, { backgroundColor: isFilled ? color : color + TINT_ALPHA.shiftLabel }]}
+    >
       {hasDot && hasRoomForDot && (
         <ColorDot color={isFilled ? FIXED_COLORS.onHero : color} size={DOT_WIDTH - 1} />
       )}

@@ -1,37 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DateField } from '../../components/form/DateTimeField';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { setFormValues, useRecordForm } from '../../components/form/useRecordForm';
 import { IconAction } from '../../components/IconAction';
 import {
-  BreakField,
-  TimeRangeFields,
-  WorkplaceField,
-} from '../../components/shiftForm/PresetFields';
-import {
   parsePresetFormValues,
   toPresetFormValues,
 } from '../../components/shiftForm/presetFormValues';
-import { TwoColumnGrid } from '../../components/TwoColumnGrid';
 import { shiftSchema } from '../../domain/schemas/shift';
 import { resolveTemplateId } from '../../domain/template';
 import { formatDate } from '../../formatters/date';
 import { useDeleteShifts, useSaveShift } from '../../hooks/useShifts';
 import { showSnackbar } from '../../stores/snackbarStore';
-import { EstimateCard, EstimateSummary } from './Estimate';
+import { EstimateSummary } from './Estimate';
 import { OverlapNotice } from './OverlapNotice';
-import { PresetChips } from './PresetChips';
 import { ShiftActionsCard } from './ShiftActionsCard';
-import { ShiftOptionsCard } from './ShiftOptionsCard';
+import { ShiftFields } from './ShiftFields';
 
 /** `draft` is the result of `loadShiftDraft`. */
 export function ShiftForm({ draft, isStoredInitially, workplaces, templates }) {
   const { t } = useTranslation();
   const { shift: initialShift, recentShifts, duplicateId } = draft;
   const [isStored, setIsStored] = useState(isStoredInitially);
-  const [focusRequest, setFocusRequest] = useState(null);
   const saveMutation = useSaveShift();
   const deleteMutation = useDeleteShifts();
   const form = useRecordForm({
@@ -75,20 +65,7 @@ export function ShiftForm({ draft, isStoredInitially, workplaces, templates }) {
       notice={<OverlapNotice workplaces={workplaces} />}
       summary={<EstimateSummary workplaces={workplaces} />}
     >
-      <PresetChips templates={templates} recentShifts={recentShifts} workplaces={workplaces} />
-      <Card>
-        <WorkplaceField workplaces={workplaces} />
-        <TwoColumnGrid>
-          <DateField name="date" label={t('shift.date')} />
-          <BreakField />
-        </TwoColumnGrid>
-        <TimeRangeFields />
-      </Card>
-      <ShiftOptionsCard focusRequest={focusRequest} workplaces={workplaces} />
-      <EstimateCard
-        onEditField={(fieldName) => setFocusRequest({ fieldName })}
-        workplaces={workplaces}
-      />
+      <ShiftFields workplaces={workplaces} templates={templates} recentShifts={recentShifts} />
       <ShiftActionsCard workplaces={workplaces} onDuplicate={isStored && duplicateShift} />
     </EditorScreen>
   );
