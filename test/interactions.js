@@ -10,9 +10,19 @@ export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+// A string outside Text crashes a phone, but not the test renderer or a browser.
+function assertNoBareText({ type, children }) {
+  if (type === 'Text') return;
+  for (const child of children ?? []) {
+    if (typeof child === 'string') throw new Error(`"${child}" is a child of ${type}, not of Text`);
+    assertNoBareText(child);
+  }
+}
+
 /** Runs pending queries, renders and screen transitions. */
 export async function waitForIdle() {
   for (let round = 0; round < UPDATE_ROUND_COUNT; round += 1) await advanceTimers(UPDATE_ROUND_MS);
+  assertNoBareText({ type: 'root', children: [screen.toJSON() ?? []].flat() });
 }
 
 export function getButton(name) {

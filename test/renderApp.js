@@ -3,11 +3,12 @@ import { App } from '../App';
 import { FakeDateTimePicker } from '../dev/DateTimePicker.fake';
 import { useCalendarStore } from '../src/stores/calendarStore';
 import { useInteractionStore } from '../src/stores/interactionStore';
+import { useReminderSyncStore } from '../src/stores/reminderSyncStore';
 import { useSnackbarStore } from '../src/stores/snackbarStore';
 import { waitForIdle } from './interactions';
 import { createTestAdapters } from './testAdapters';
 
-const STORES = [useCalendarStore, useInteractionStore, useSnackbarStore];
+const STORES = [useCalendarStore, useInteractionStore, useReminderSyncStore, useSnackbarStore];
 
 async function launchApp(adapters) {
   jest.useFakeTimers();

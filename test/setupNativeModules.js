@@ -32,3 +32,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Importing @react-navigation/stack logs React Native's InteractionManager deprecation notice.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation((...values) => {
+    throw new Error(`Unexpected console.error: ${values.join(' ')}`);
+  });
+});
