@@ -16,7 +16,7 @@ function pickSampleBackup(app) {
 
 async function restoreSampleBackup(app) {
   await pickSampleBackup(app);
-  await app.pressKey('restore.confirm');
+  await app.pressKey('restore.file.confirm');
 }
 
 function exportToCalendar(app) {
