@@ -1,6 +1,6 @@
 import { test } from '../fixtures';
 
-const ANIMATION_TIMEOUT_MS = 600;
+const ANIMATION_TIMEOUT_MS = 1000;
 
 /**
  * Registers one screenshot per entry of `states`. Each loads `scenario`, runs `openScreen(app)`,

@@ -56,6 +56,10 @@ captureScreen(
       await app.pressKey('rotation.add');
       await app.pressKey('common.save');
     },
+    'pattern-dialog': async (app) => {
+      await app.pressKey('rotation.add');
+      await app.pressKey('rotation.patterns.fourOnFourOff');
+    },
     'day-dialog': async (app) => {
       await app.pressControl(/ · /);
       await app.pressControl(app.t('rotation.dayNumber', { number: 2 }));
@@ -72,6 +76,10 @@ captureScreen(
       await app.pressKey('rotationApply.policies.overwrite', 'radio');
       await app.pressKey('rotationApply.removeOtherShifts', 'checkbox');
       await scrollDown(app, 300);
+    },
+    conflicts: async (app) => {
+      await app.pickValue(app.t('rotationApply.startDate'), '2027-04-08');
+      await scrollDown(app, 420);
     },
     year: (app) => app.pressControl(/^12/, 'radio'),
     invalid: (app) => app.fillField(app.t('rotationApply.cycleCountInput'), '999999'),

@@ -65,6 +65,11 @@ captureScreen(
   {
     dialog: null,
     upcoming: confirmRaise,
+    'remove-dialog': async (app) => {
+      await confirmRaise(app);
+      await app.pressControl(/¥/);
+      await app.pressControl(/Remove the|変更を取り消す/);
+    },
     editor: async (app) => {
       await confirmRaise(app);
       await app.pressControl(/¥/);

@@ -29,7 +29,14 @@ export function Screen({
       {title ? (
         <View style={styles.header}>
           <View style={[styles.leftAction, { minWidth: actionWidth }]}>{leftAction}</View>
-          <AppText variant="headlineSmall" role="heading" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="headlineSmall"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.5}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <View style={[styles.rightAction, { minWidth: actionWidth }]}>{rightAction}</View>

@@ -21,14 +21,16 @@ export function useServiceQuery(queryName, loadData, parameters, queryOptions) {
 }
 
 /**
- * A query for what a screen displays. A commit reloads it only in the top stack screen and in the
- * selected tab, which an editor returns to. Other screens reload when they are shown again.
+ * A query for what a screen displays. A commit reloads it in the stack and in the selected tab, so
+ * an editor returns to current data. Another tab reloads when it is selected.
  */
 export function useScreenQuery(queryName, loadData, parameters, queryOptions) {
   const { key } = useRoute();
-  const isCurrentRoute = useNavigationState(({ routes, index }) => routes[index].key === key);
+  const isInCurrentStack = useNavigationState(
+    ({ type, routes, index }) => type === 'stack' || routes[index].key === key,
+  );
   return useServiceQuery(queryName, loadData, parameters, {
-    subscribed: isCurrentRoute,
+    subscribed: isInCurrentStack,
     gcTime: SCREEN_CACHE_TIMEOUT_MS,
     ...queryOptions,
   });

@@ -217,7 +217,7 @@ export const en = {
     holidayPay: 'Holiday pay +{{percent}}%',
     holidayPayHelp: 'Only days your employer pays extra, not every weekend',
     transport: 'Transport {{amount}}',
-    estimate: 'Estimate · {{duration}} paid ({{minutes}} min)',
+    estimate: 'Estimate · {{duration}} paid ({{minutes}} min)',
     noEstimate: 'Check the fields above to see the estimate.',
     conflict: 'Overlaps {{shift}}. Change the time to save.',
     overlapWarning: 'Overlaps {{shift}}. You can still save.',
@@ -526,6 +526,7 @@ export const en = {
     nothingToAdd: 'Nothing to add',
     cycleCountInput: 'Number of cycles',
     monthsShort: '{{monthCount}} mo',
+    checkLength: 'Check the dates above.',
   },
   payOptions: {
     title: 'More pay options',

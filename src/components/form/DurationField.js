@@ -20,8 +20,8 @@ export function DurationField({ name, label, helpText }) {
           <NumberInput
             key={unit}
             aria-label={`${label} (${t(`time.units.${unit}`)})`}
-            unit={t(`time.units.${unit}`)}
-            // Paper hides the unit of an empty input.
+            unit={value[unit] === '' ? undefined : t(`time.units.${unit}`)}
+            // Paper hides the unit of an empty input but reserves its width.
             placeholder={t(`time.units.${unit}`)}
             value={value[unit]}
             error={Boolean(errorMessage)}

@@ -30,14 +30,19 @@ function PlanSummary({ plan }) {
   );
 }
 
-/** `plan` is undefined while the options are invalid. */
-export function ApplyFooter({ plan, isComplete, onApply }) {
+/** `plan` is undefined while it loads or the options are invalid. */
+export function ApplyFooter({ plan, isInvalid, isComplete, onApply }) {
   const { t } = useTranslation();
   const count = plan?.changes.upsertedShifts.length ?? 0;
   return (
     <ScreenFooter>
       <View style={layoutStyles.row}>
-        <View style={layoutStyles.fill}>{plan && <PlanSummary plan={plan} />}</View>
+        <View style={layoutStyles.fill}>
+          {plan && <PlanSummary plan={plan} />}
+          {isInvalid && (
+            <SecondaryText color="error">{t('rotationApply.checkLength')}</SecondaryText>
+          )}
+        </View>
         <AppButton
           variant="contained"
           label={

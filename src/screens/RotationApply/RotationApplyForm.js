@@ -64,7 +64,12 @@ export function RotationApplyForm({ initialOptions, rotations, templateEntries, 
     </View>
   );
   const footer = (
-    <ApplyFooter plan={plan} isComplete={applyMutation.isSuccess} onApply={applyRequest} />
+    <ApplyFooter
+      isInvalid={Boolean(errorMessage)}
+      plan={plan}
+      isComplete={applyMutation.isSuccess}
+      onApply={applyRequest}
+    />
   );
 
   return (

@@ -27,7 +27,7 @@ function formatLimit({ limit, remainingAmount }, t) {
 function formatRemainingHours({ remainingHours }, t) {
   return remainingHours
     .map(({ workplace, hours }) => t('year.hoursAt', { hours, name: workplace.name }))
-    .join(t('year.hoursSeparator'));
+    .join(remainingHours.length > 2 ? '\n' : t('year.hoursSeparator'));
 }
 
 export function IncomeCard({ income, onEdit }) {
