@@ -1,11 +1,9 @@
-import { getSettings } from '../database/settingsRepository';
 import { listNextShifts, listShiftsInRange } from '../database/shiftRepository';
 import { listWorkplaces } from '../database/workplaceRepository';
-import { DAYS_PER_WEEK, offsetDate, splitDate } from '../domain/date';
+import { DAYS_PER_WEEK, offsetDate } from '../domain/date';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
 import { readCalendarDays } from './calendarService';
 import { readUpcomingPaydays } from './paydayService';
-import { readAnnualIncome } from './yearService';
 
 /** Reads every shift that can be in progress or next at some time on `today`. */
 async function readNearbyShifts(connection, today) {
@@ -22,20 +20,6 @@ async function readWeek(connection, workplaces, today) {
   return { days, totals: sumShiftPay(days.flatMap((day) => day.pricedShifts)) };
 }
 
-/** Reads `{ year, remainingAmount }` when this year's income is near the user's limit, else null. */
-async function readLimitWarning(connection, workplaces, today) {
-  const settings = await getSettings(connection);
-  if (settings.annualIncomeLimit === null) return null;
-  const { year } = splitDate(today);
-  const { isNearLimit, remainingAmount } = await readAnnualIncome(connection, {
-    year,
-    today,
-    workplaces,
-    settings,
-  });
-  return isNearLimit ? { year, remainingAmount } : null;
-}
-
 export function loadHomeOverview({ database }, { today }) {
   return database.runQuery(async (connection) => {
     const workplaces = await listWorkplaces(connection);
@@ -43,7 +27,7 @@ export function loadHomeOverview({ database }, { today }) {
       hasWorkplaces: workplaces.length > 0,
       nearbyShifts: priceShifts(await readNearbyShifts(connection, today), workplaces),
       week: await readWeek(connection, workplaces, today),
-      limitWarning: await readLimitWarning(connection, workplaces, today),
+
       ...(await readUpcomingPaydays(connection, workplaces, today)),
     };
   });

@@ -6,7 +6,7 @@ import { getYearRange } from '../domain/date';
 import { getWorkRange } from '../domain/paydays';
 import { readPaydays } from './paydayService';
 
-export async function readAnnualIncome(connection, { year, today, workplaces, settings }) {
+async function readAnnualIncome(connection, { year, today, workplaces, settings }) {
   const paymentRange = getYearRange(year);
   const statements = (await readPaydays(connection, workplaces, paymentRange)).flatMap(
     (payday) => payday.statements,

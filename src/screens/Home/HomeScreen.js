@@ -8,6 +8,7 @@ import { formatLongDate } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
 import { useHideSplash } from '../../hooks/useHideSplash';
 import { useHomeOverview } from '../../hooks/useHomeOverview';
+import { usePreferences } from '../../hooks/usePreferences';
 import { BackupReminderRow } from './BackupReminderRow';
 import { IncomeLimitRow } from './IncomeLimitRow';
 import { NextPaydayCard } from './NextPaydayCard';
@@ -15,7 +16,8 @@ import { ShiftStatusSection } from './ShiftStatusSection';
 import { WeekCard } from './WeekCard';
 
 function HomeContent({ overview }) {
-  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week, limitWarning } = overview;
+  const { hasWorkplaces, nearbyShifts, nextPayday, followingPayday, week } = overview;
+  const { annualIncomeLimit } = usePreferences().settings;
   if (!hasWorkplaces) {
     return (
       <NoWorkplaceState>
@@ -28,7 +30,7 @@ function HomeContent({ overview }) {
       <ShiftStatusSection pricedShifts={nearbyShifts} />
       {nextPayday && <NextPaydayCard nextPayday={nextPayday} followingPayday={followingPayday} />}
       <WeekCard week={week} />
-      {limitWarning && <IncomeLimitRow {...limitWarning} />}
+      {annualIncomeLimit !== null && <IncomeLimitRow />}
       <BackupReminderRow />
     </ScreenScrollView>
   );
