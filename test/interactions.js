@@ -42,8 +42,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function openTab(name) {
-  return pressControl('tab', name);
+export async function openTab(name) {
+  // The tab bar follows the screen, which can have a control with the same label.
+  fireEvent.press(screen.getAllByLabelText(name).at(-1));
+  await waitForIdle();
 }
 
 export async function longPressButton(name) {

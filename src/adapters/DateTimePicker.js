@@ -43,7 +43,11 @@ function AndroidDateTimePicker({ mode, value, onConfirm, onDismiss, onError }) {
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    return () => {
+      // Rejects when the activity no longer exists, in which case neither does the dialog.
+      DateTimePickerAndroid.dismiss(mode).catch(() => {});
+    };
+  }, [mode]);
   return null;
 }
 

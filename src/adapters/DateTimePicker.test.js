@@ -11,7 +11,7 @@ import { DateTimePicker } from './DateTimePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: async () => false },
 }));
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/tokens';
-import { registerOpenDialog } from '../stores/interactionStore';
+import { useOpenDialog } from '../hooks/useOpenDialog';
 import { AppButton } from './AppButton';
 import { AppText, SecondaryText } from './AppText';
 
@@ -14,10 +14,10 @@ import { AppText, SecondaryText } from './AppText';
 export function AppDialog({ title, message, actions = [], dismissLabel, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  // An open keyboard would cover the dialog's buttons.
-  useEffect(() => Keyboard.dismiss(), []);
-  const dismissDialog = useEffectEvent(() => onDismiss?.());
-  useEffect(() => registerOpenDialog(() => dismissDialog()), []);
+  const { top, bottom } = useSafeAreaInsets();
+  // On iOS, a percentage would be relative to Paper's outer view, which has the dialog's own height.
+  const maxHeight = useWindowDimensions().height - top - bottom - 2 * SPACING.xl;
+  useOpenDialog(onDismiss);
 
   return (
     <Portal>
@@ -26,7 +26,7 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
         dismissable={Boolean(onDismiss)}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.closeDialog')}
-        contentContainerStyle={[styles.container, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[styles.container, { backgroundColor: colors.surface, maxHeight }]}
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content} persistentScrollbar>
@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '92%',
     maxWidth: 420,
-    maxHeight: '92%',
     borderRadius: RADIUS.hero,
   },
   dialog: { flexShrink: 1, paddingTop: SPACING.xl },

@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 import { layoutStyles } from './layoutStyles';
 
+const TOUCH_PADDING = 5;
+
 function ChipMarker({ isSelected, icon, color }) {
   if (isSelected) return <AppIcon name="check" size={ICON_SIZE.sm} color="onPrimaryContainer" />;
   if (icon) return <AppIcon name={icon} size={ICON_SIZE.sm} color={color} />;
@@ -66,11 +68,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 248,
-    paddingVertical: 5,
+    paddingVertical: TOUCH_PADDING,
+    justifyContent: 'center',
   },
   dimmed: { opacity: 0.5 },
   chip: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * TOUCH_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useServiceContext } from '../contexts/ServiceContext';
+import { useOpenDialog } from '../hooks/useOpenDialog';
 import { showSnackbar } from '../stores/snackbarStore';
 
 /** Opens the `DateTimePicker` adapter while mounted. `onClose` follows every outcome. */
 export function DateTimeDialog({ mode, title, value, onChange, onClose }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServiceContext();
+  useOpenDialog(onClose);
 
   function handleConfirm(selectedValue) {
     onClose();

@@ -16,6 +16,7 @@ export function ScreenList({ header, data, ...listProps }) {
       ListHeaderComponent={header}
       maintainVisibleContentPosition={UNANCHORED_SCROLL}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={layoutStyles.listContent}
       {...listProps}
     />

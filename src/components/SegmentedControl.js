@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   control: { borderWidth: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
   // The control's border completes the minimum touch height.
-  segment: { flex: 1, minHeight: 46, justifyContent: 'center', padding: SPACING.xs },
+  segment: { minHeight: 46, justifyContent: 'center', padding: SPACING.xs },
 });

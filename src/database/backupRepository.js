@@ -4,7 +4,7 @@ import { listPayslips, upsertPayslips } from './payslipRepository';
 import { listRotations, upsertRotations } from './rotationRepository';
 import { getSettings, updateSettings } from './settingsRepository';
 import { listShiftsInRange, upsertShifts } from './shiftRepository';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 import { listTemplates, upsertTemplates } from './templateRepository';
 import { listWorkplaces, upsertWorkplaces } from './workplaceRepository';
 

@@ -1,9 +1,9 @@
 import { createTaskQueue } from '../domain/taskQueue';
-import { applyMigrations, getSupportedVersion } from './migrations';
+import { applyMigrations, readSchemaVersion } from './migrations';
 
 async function openConnection(openDatabase) {
   const connection = await openDatabase();
-  const version = await getSupportedVersion(connection);
+  const version = await readSchemaVersion(connection);
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
   await applyMigrations(connection, version);
   return connection;

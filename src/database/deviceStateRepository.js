@@ -1,5 +1,5 @@
 // Device state describes this installation, so no backup contains it.
-import { getKeyValues, upsertKeyValues } from './statements';
+import { getKeyValues, upsertKeyValues } from './sqlHelpers';
 
 const DEFAULT_DEVICE_STATE = {
   hasCompletedOnboarding: false,

@@ -117,7 +117,7 @@ const MIGRATIONS = [
 ];
 
 /** Returns the schema version. Throws, before any write, when a newer app created the database. */
-export async function getSupportedVersion(connection) {
+export async function readSchemaVersion(connection) {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
   if (version > MIGRATIONS.length) {
     throw new DomainError('databaseTooNew', { version, maxVersion: MIGRATIONS.length });

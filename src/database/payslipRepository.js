@@ -1,5 +1,5 @@
 import { PAYSLIP_FIELDS } from '../domain/schemas/payslip';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 
 export function upsertPayslips(connection, payslips) {
   return upsertRows(connection, 'payslips', PAYSLIP_FIELDS, payslips);

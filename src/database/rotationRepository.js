@@ -1,5 +1,5 @@
 import { groupBy } from '../domain/collections';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 
 function toDayRows(rotation) {
   return rotation.days.map((templateId, dayIndex) => ({

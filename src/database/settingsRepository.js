@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../domain/schemas/settings';
-import { getKeyValues, upsertKeyValues } from './statements';
+import { getKeyValues, upsertKeyValues } from './sqlHelpers';
 
 export async function getSettings(connection) {
   return { ...DEFAULT_SETTINGS, ...(await getKeyValues(connection, 'settings')) };

@@ -1,5 +1,5 @@
 import { SHIFT_FIELDS } from '../domain/schemas/shift';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 
 const IN_RANGE = 'WHERE date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR workplaceId = ?3)';
 

@@ -1,5 +1,5 @@
 import { TEMPLATE_FIELDS } from '../domain/schemas/template';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 
 export async function listTemplates(connection) {
   const rows = await connection.getAllAsync('SELECT * FROM templates ORDER BY sortOrder, rowid');

@@ -1,5 +1,5 @@
 import { WORKPLACE_FIELDS } from '../domain/schemas/workplace';
-import { upsertRows } from './statements';
+import { upsertRows } from './sqlHelpers';
 
 function toWorkplace(row) {
   return { ...row, rateHistory: JSON.parse(row.rateHistory), archived: row.archived === 1 };

@@ -1,4 +1,4 @@
-/** A violated business rule. The UI translates `code`; `details` holds the values involved. */
+/** A violated business rule. `code` identifies the rule; `details` holds the values involved. */
 export class DomainError extends Error {
   constructor(code, details = {}) {
     super(`${code}: ${JSON.stringify(details)}`);

@@ -112,7 +112,8 @@ export function convertAmountToHours(amount, workplaces, { year, today }) {
   return filterActiveWorkplaces(workplaces).flatMap((workplace) => {
     const hourlyWages = listPeriodsPaidInRange(workplace, getYearRange(year))
       .filter(({ endDate }) => endDate >= today)
-      .map(({ endDate }) => getRate(workplace, endDate))
+      .flatMap(({ startDate, endDate }) => [startDate > today ? startDate : today, endDate])
+      .map((date) => getRate(workplace, date))
       .filter(({ wageType }) => wageType === 'hourly')
       .map(({ wage }) => wage);
     const maxWage = Math.max(0, ...hourlyWages);

@@ -39,3 +39,7 @@ export function splitIntoChunks(items, chunkSize) {
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   );
 }
+
+export function replaceAtIndex(items, replacedIndex, replacement) {
+  return items.map((item, index) => (index === replacedIndex ? replacement : item));
+}

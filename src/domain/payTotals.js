@@ -24,3 +24,8 @@ export function sumShiftPay(pricedShifts) {
   }
   return totals;
 }
+
+/** Returns `base` and each other part whose amount in `pay` is above 0. */
+export function listDisplayedPayParts(pay) {
+  return PAY_PARTS.filter((part) => part === 'base' || pay[part] > 0);
+}

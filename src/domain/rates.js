@@ -1,3 +1,5 @@
+import { MAX_DATE } from './date';
+
 /** Returns the record whose rate fields apply on `date`: a `rateHistory` entry, or the workplace. */
 export function getRate(workplace, date) {
   return workplace.rateHistory?.find((rate) => rate.endDate >= date) ?? workplace;
@@ -38,4 +40,17 @@ export function getPayTerms(shift, workplace) {
     overtimePercent,
     holidayPercent,
   };
+}
+
+/**
+ * Returns `preset` for use on `date`. A `wageOverride` is per hour or per day, so it is dropped when
+ * the wage type differs from that of the preset's own date, or for a template from the latest one.
+ */
+export function adaptPresetToDate(preset, workplaces, date) {
+  if (preset.wageOverride === null) return preset;
+  const workplace = workplaces.find(({ id }) => id === preset.workplaceId);
+  const { wageType } = getRate(workplace, preset.date ?? MAX_DATE);
+  return getRate(workplace, date).wageType === wageType
+    ? preset
+    : { ...preset, wageOverride: null };
 }

@@ -36,7 +36,11 @@ export function planRotation(request, { templates, existingShifts, createCandida
       createCandidate(date, changePresetWorkplace(template, workplaceId ?? template.workplaceId)),
     );
 
-  const { entries, changes } = planShifts({ candidateShifts, existingShifts, conflictPolicy });
+  const { entries: plannedEntries, changes } = planShifts({
+    candidateShifts,
+    existingShifts,
+    conflictPolicy,
+  });
   const removedShifts =
     conflictPolicy === 'overwrite' && removesOtherShifts
       ? listOtherShifts({
@@ -47,11 +51,19 @@ export function planRotation(request, { templates, existingShifts, createCandida
         })
       : [];
 
+  const deletedShifts = new Set([...changes.deletedShifts, ...removedShifts]);
+  const entries = plannedEntries.map((entry) => ({
+    ...entry,
+    otherWorkplaceOverlaps: entry.otherWorkplaceOverlaps.filter(
+      (shift) => !deletedShifts.has(shift),
+    ),
+  }));
+
   const entriesByDate = new Map(entries.map((entry) => [entry.shift.date, entry]));
   const removedShiftsByDate = groupBy(removedShifts, (shift) => shift.date);
   return {
     entries,
-    changes: { ...changes, deletedShifts: [...changes.deletedShifts, ...removedShifts] },
+    changes: { ...changes, deletedShifts: [...deletedShifts] },
     days: rotationDays.map((day) => ({
       ...day,
       entry: entriesByDate.get(day.date),

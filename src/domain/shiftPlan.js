@@ -60,3 +60,7 @@ export function countPlanOutcomes({ entries, changes }) {
     overlapCount: acceptedEntries.filter((entry) => entry.otherWorkplaceOverlaps.length > 0).length,
   };
 }
+
+export function hasShiftChanges({ upsertedShifts, deletedShifts }) {
+  return upsertedShifts.length + deletedShifts.length > 0;
+}

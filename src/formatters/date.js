@@ -22,7 +22,7 @@ export function formatWeekday(weekday, t, width = 'short') {
   return t(`date.weekdays.${width}.${weekday}`);
 }
 
-/** `monthNumber` is 1 to 12; `width` is `short` or `long`. */
+/** `monthNumber` is 1 to 12; `width` is `narrow`, `short` or `long`. */
 export function formatMonthName(monthNumber, t, width = 'short') {
   return t(`date.months.${width}.${monthNumber - 1}`);
 }

@@ -1,5 +1,5 @@
 import { getPayAssumptions } from '../domain/payAssumptions';
-import { PAY_PARTS } from '../domain/payTotals';
+import { listDisplayedPayParts } from '../domain/payTotals';
 import { getPayTerms } from '../domain/rates';
 import { formatDuration, formatTimeRange } from './time';
 import { formatYen } from './yen';
@@ -23,7 +23,7 @@ function getFactors(part, pay, terms, t) {
 /** Returns `{ part, label, formula, amount }` texts for the base pay and each non-zero allowance. */
 export function formatPayBreakdown({ shift, workplace, pay }, t) {
   const terms = getPayTerms(shift, workplace);
-  return PAY_PARTS.filter((part) => part === 'base' || pay[part] > 0).map((part) => ({
+  return listDisplayedPayParts(pay).map((part) => ({
     part,
     label: t(
       part === 'base' && terms.wageType === 'daily' ? 'workplace.wage.daily' : `pay.parts.${part}`,

@@ -1,7 +1,7 @@
 import { formatDate } from './date';
 import { formatTimeRange } from './time';
 
-/** Identifies a shift in a sentence: `Aoba Hospital, Tue, Apr 6, 22:00–07:00`. */
+/** Identifies a shift in a sentence: `Tue, Apr 6, 22:00–07:00 at Aoba Hospital`. */
 export function formatShiftReference(shift, workplaces, t) {
   return t('shift.reference', {
     date: formatDate(shift.date, t),

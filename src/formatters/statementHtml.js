@@ -1,5 +1,5 @@
 import { groupBy } from '../domain/collections';
-import { PAY_PARTS, sumShiftPay } from '../domain/payTotals';
+import { listDisplayedPayParts, sumShiftPay } from '../domain/payTotals';
 import { getPayTerms, getRate } from '../domain/rates';
 import { formatDate, formatDateWithYear } from './date';
 import { STATEMENT_CSS } from './statementStyles';
@@ -60,7 +60,7 @@ function renderOverview(sections, totals, t) {
 }
 
 function renderSection({ workplace, pricedShifts, totals }, range, t) {
-  const parts = PAY_PARTS.filter((part) => part === 'base' || totals[part] > 0);
+  const parts = listDisplayedPayParts(totals);
   const headings = [
     t('shift.date'),
     t('statement.times'),

@@ -1,4 +1,4 @@
-import { loadCalendarMonth } from '../services/calendarService';
+import { loadCalendarMonth } from '../services/calendarDayService';
 import { usePreferences } from './usePreferences';
 import { useScreenQuery } from './useServiceQuery';
 

@@ -5,11 +5,11 @@ import { exportToCalendar } from '../services/deviceCalendarService';
 import { loadSelectionSize, loadRecentStatements } from '../services/exportSelectionService';
 import { shareCsv, sharePdf } from '../services/exportService';
 import { showSnackbar } from '../stores/snackbarStore';
+import { showWriteSuccess } from './feedback';
 import { useToday } from './useClock';
 import { PERMISSIONS_QUERY_NAME } from './usePermissions';
 import { useActionMutation, useExclusiveMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
-import { showWriteSuccess } from './useUndo';
 
 // Exports exclude each other, because Android rejects a second share sheet.
 function useExportMutation(runExport, { failureKey = 'export.failed', onSuccess } = {}) {

@@ -1,5 +1,5 @@
 import { completeOnboarding } from '../services/onboardingService';
-import { playHaptic } from './haptics';
+import { playHaptic } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 
 export function useCompleteOnboarding() {

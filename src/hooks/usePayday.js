@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { deletePayslip, loadPaydayDetail, savePayslip } from '../services/payslipService';
+import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useScreenQuery } from './useServiceQuery';
-import { showWriteSuccess } from './useUndo';
 
 export function usePaydayDetail(paymentDate) {
   return useScreenQuery('paydayDetail', loadPaydayDetail, { paymentDate });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { loadPreferences, saveSettings } from '../services/preferenceService';
+import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
-import { showWriteSuccess } from './useUndo';
 
 export const PREFERENCES_QUERY_NAME = 'preferences';
 

@@ -3,8 +3,8 @@ import {
   pickRestoreCandidate,
   restoreBackup,
 } from '../services/restoreService';
+import { showWriteSuccess } from './feedback';
 import { useExclusiveMutation, useServiceMutation } from './useServiceMutation';
-import { showWriteSuccess } from './useUndo';
 
 function loadCandidate(serviceContext, source) {
   return source === 'file'

@@ -5,9 +5,9 @@ import {
   loadRotations,
   saveRotation,
 } from '../services/rotationService';
+import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useServiceQuery } from './useServiceQuery';
-import { showWriteSuccess } from './useUndo';
 
 export function useRotations() {
   return useServiceQuery('rotations', loadRotations);

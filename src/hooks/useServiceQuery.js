@@ -26,11 +26,11 @@ export function useServiceQuery(queryName, loadData, parameters, queryOptions) {
  */
 export function useScreenQuery(queryName, loadData, parameters, queryOptions) {
   const { key } = useRoute();
-  const isInCurrentStack = useNavigationState(
+  const isSubscribed = useNavigationState(
     ({ type, routes, index }) => type === 'stack' || routes[index].key === key,
   );
   return useServiceQuery(queryName, loadData, parameters, {
-    subscribed: isInCurrentStack,
+    subscribed: isSubscribed,
     gcTime: SCREEN_CACHE_TIMEOUT_MS,
     ...queryOptions,
   });

@@ -7,9 +7,9 @@ import {
   reorderTemplates,
   saveTemplate,
 } from '../services/templateService';
+import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useServiceQuery } from './useServiceQuery';
-import { showWriteSuccess } from './useUndo';
 
 export function useTemplateEntries(queryOptions) {
   return useServiceQuery('templateEntries', loadTemplateEntries, undefined, queryOptions);

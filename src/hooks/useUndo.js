@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { hasShiftChanges } from '../domain/shiftPlan';
 import { commitShiftChanges } from '../services/shiftChangeService';
 import { showSnackbar } from '../stores/snackbarStore';
-import { playHaptic } from './haptics';
+import { showWriteSuccess } from './feedback';
 import { useActionMutation } from './useServiceMutation';
-
-/** Confirms a completed write with a haptic and a snackbar. */
-export function showWriteSuccess(message, action) {
-  playHaptic();
-  showSnackbar(message, action);
-}
 
 /** Returns `offerUndo(message, inverseChanges)`, which confirms a change to shifts with Undo. */
 export function useOfferUndo(undoLabel) {
@@ -18,13 +13,12 @@ export function useOfferUndo(undoLabel) {
   });
 
   return function offerUndo(message, inverseChanges) {
-    const { upsertedShifts, deletedShifts } = inverseChanges;
     const undoAction = {
       label: undoLabel ?? t('common.undo'),
       isUndo: true,
       onPress: () => undoMutation.mutate(inverseChanges),
     };
-    if (upsertedShifts.length + deletedShifts.length > 0) showWriteSuccess(message, undoAction);
+    if (hasShiftChanges(inverseChanges)) showWriteSuccess(message, undoAction);
     else showSnackbar(message);
   };
 }

@@ -7,10 +7,11 @@ import {
   loadWorkplaces,
   saveWorkplace,
 } from '../services/workplaceService';
+import { showWriteSuccess } from './feedback';
 import { useToday } from './useClock';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useScreenQuery, useServiceQuery } from './useServiceQuery';
-import { showWriteSuccess, useOfferUndo } from './useUndo';
+import { useOfferUndo } from './useUndo';
 
 export function useWorkplaces() {
   return useServiceQuery('workplaces', loadWorkplaces);

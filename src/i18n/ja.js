@@ -249,7 +249,7 @@ export const ja = {
   },
   workplace: {
     add: '勤務先を追加',
-    emptyTitle: '勤務先を追加して始めましょう',
+    emptyTitle: 'まずは勤務先を追加',
     emptyMessage: '時給と給料日を一度入力すれば、シフトごとの給料がわかります。',
     name: '勤務先の名前',
     color: '色',

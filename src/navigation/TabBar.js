@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
@@ -15,6 +15,9 @@ const TAB_ICONS = {
   Settings: 'cog',
 };
 
+// iOS has no accessibility trait for the `tab` role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function Tab({ routeName, isActive, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -23,7 +26,7 @@ function Tab({ routeName, isActive, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       onPress={onPress}

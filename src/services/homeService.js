@@ -2,7 +2,7 @@ import { listNextShifts, listShiftsInRange } from '../database/shiftRepository';
 import { listWorkplaces } from '../database/workplaceRepository';
 import { DAYS_PER_WEEK, offsetDate } from '../domain/date';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
-import { readCalendarDays } from './calendarService';
+import { readCalendarDays } from './calendarDayService';
 import { readUpcomingPaydays } from './paydayService';
 
 /** Reads every shift that can be in progress or next at some time on `today`. */

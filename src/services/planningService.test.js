@@ -8,6 +8,7 @@ import {
   CAFE_ID,
 } from '../../test/builders';
 import { createTestContext, listStoredShifts } from '../../test/testAdapters';
+import { startRateOn } from '../domain/rateHistory';
 import { applyRotation } from './planningService';
 import { commitShiftChanges } from './shiftChangeService';
 
@@ -52,6 +53,28 @@ describe('applyRotation', () => {
     );
 
     expect(await listStoredShifts(context)).toMatchObject([{ date: '2027-05-01', start: '22:00' }]);
+  });
+
+  it('does not apply an hourly wage override to a date with a daily wage', async () => {
+    const workplace = startRateOn(
+      buildWorkplace(),
+      buildWorkplace({ wageType: 'daily' }),
+      '2027-05-02',
+    );
+    const context = await createContext({
+      workplaces: [workplace],
+      templates: [{ ...earlyTemplate, wageOverride: 1500 }],
+    });
+
+    await applyRotation(
+      context,
+      buildRequest({ rotation: buildRotation({ days: [earlyTemplate.id] }) }),
+    );
+
+    expect(await listStoredShifts(context)).toMatchObject([
+      { wageOverride: null },
+      { wageOverride: 1500 },
+    ]);
   });
 
   it('adds no shift at an archived workplace', async () => {

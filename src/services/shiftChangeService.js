@@ -1,4 +1,4 @@
-// Every write to shifts is one value, `{ upsertedShifts, deletedShifts }`.
+// Every undoable change to shifts is one value, `{ upsertedShifts, deletedShifts }`.
 import {
   deleteShiftsByIds,
   listShiftsByIds,
@@ -7,6 +7,7 @@ import {
 } from '../database/shiftRepository';
 import { findConflict, getOverlapSearchRange } from '../domain/conflicts';
 import { DomainError } from '../domain/DomainError';
+import { hasShiftChanges } from '../domain/shiftPlan';
 import { requestCalendarSync } from './deviceCalendarService';
 import { runWrite } from './writeService';
 
@@ -44,7 +45,7 @@ async function writeShiftChanges(connection, { upsertedShifts, deletedShifts }) 
 }
 
 /**
- * The one transaction that changes shifts. `prepareChanges(connection)` resolves to an object with
+ * Runs an undoable change to shifts. `prepareChanges(connection)` resolves to an object with
  * `changes`; the result is that object plus `inverseChanges`, which undo them, and `isUnchanged`.
  * Rejects with `shiftConflict` when two shifts of one workplace would overlap.
  */
@@ -53,10 +54,10 @@ export async function runShiftTransaction(serviceContext, prepareChanges) {
     const plan = await prepareChanges(connection);
     return { ...plan, inverseChanges: await writeShiftChanges(connection, plan.changes) };
   });
-  const { upsertedShifts, deletedShifts } = result.changes;
+  const { upsertedShifts } = result.changes;
   // An undeleted shift carries the id of the event that it had, and so gets a new one.
   requestCalendarSync(serviceContext, [...upsertedShifts, ...result.inverseChanges.upsertedShifts]);
-  return { ...result, isUnchanged: upsertedShifts.length + deletedShifts.length === 0 };
+  return { ...result, isUnchanged: !hasShiftChanges(result.changes) };
 }
 
 /** Runs `runShiftTransaction` for `changes` that depend on no further read. */

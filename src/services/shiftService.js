@@ -7,10 +7,10 @@ import {
   listShiftsInRange,
   listShiftsOnDates,
 } from '../database/shiftRepository';
-import { findWorkplace } from '../database/workplaceRepository';
+import { listWorkplaces } from '../database/workplaceRepository';
 import { getOverlapSearchRange } from '../domain/conflicts';
 import { MAX_DATE, toDateString } from '../domain/date';
-import { getRate } from '../domain/rates';
+import { adaptPresetToDate } from '../domain/rates';
 import { createDefaultPreset, createShift } from '../domain/shift';
 import { commitShiftChanges, runShiftTransaction } from './shiftChangeService';
 
@@ -20,15 +20,6 @@ const RECENT_SHIFT_LIMIT = 40;
 async function readDefaultDate(connection, { startDate, endDate }) {
   const freeDate = await findFirstDateWithoutShift(connection, startDate);
   return freeDate < endDate ? freeDate : endDate;
-}
-
-/** A `wageOverride` is per hour or per day, so it is not copied across a change of wage type. */
-async function dropInvalidWageOverride(connection, shift, sourceShift) {
-  if (shift.wageOverride === null) return shift;
-  const workplace = await findWorkplace(connection, shift.workplaceId);
-  const hasSameWageType =
-    getRate(workplace, shift.date).wageType === getRate(workplace, sourceShift.date).wageType;
-  return hasSameWageType ? shift : { ...shift, wageOverride: null };
 }
 
 /**
@@ -53,14 +44,16 @@ export function loadShiftDraft(
       ? await findLatestShift(connection, workplaceId)
       : await findLastSavedShift(connection);
     const searchRange = dateRange ?? { startDate: toDateString(now), endDate: MAX_DATE };
+    const shiftDate = date ?? (await readDefaultDate(connection, searchRange));
+    const preset = lastShift ?? createDefaultPreset(workplaceId ?? null);
     const shift = createShift({
       id: generateId(),
-      date: date ?? (await readDefaultDate(connection, searchRange)),
-      preset: lastShift ?? createDefaultPreset(workplaceId ?? null),
+      date: shiftDate,
+      preset: adaptPresetToDate(preset, await listWorkplaces(connection), shiftDate),
       templateId: lastShift?.templateId ?? null,
       updatedAt: now.toISOString(),
     });
-    return { shift: await dropInvalidWageOverride(connection, shift, lastShift), recentShifts };
+    return { shift, recentShifts };
   });
 }
 

@@ -101,7 +101,7 @@ async function clearInvalidWageOverrides(connection, storedWorkplace, workplace)
 /** Inserts or updates `workplace` and resolves to `{ changes, inverseChanges }`. */
 export async function saveWorkplace(serviceContext, { workplace, deletesFutureShifts }) {
   const now = toWallClock(serviceContext.clock.now());
-  const { changes, inverseChanges, renamedShifts } = await runShiftTransaction(
+  const { changes, inverseChanges, shiftsToResync } = await runShiftTransaction(
     serviceContext,
     async (connection) => {
       const storedWorkplace = (await findWorkplace(connection, workplace.id)) ?? workplace;
@@ -112,14 +112,14 @@ export async function saveWorkplace(serviceContext, { workplace, deletesFutureSh
         : [];
       return {
         changes: { upsertedShifts: [], deletedShifts },
-        renamedShifts:
+        shiftsToResync:
           storedWorkplace.name === workplace.name
             ? []
             : await listExportedShifts(connection, workplace.id),
       };
     },
   );
-  requestCalendarSync(serviceContext, renamedShifts);
+  requestCalendarSync(serviceContext, shiftsToResync);
   return { changes, inverseChanges };
 }
 

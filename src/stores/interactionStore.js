@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
+let suppressionTimeoutId;
 
 // `dialogDismissers` holds the dismiss callback of each open dialog.
 export const useInteractionStore = create(() => ({
@@ -30,7 +31,8 @@ export function dismissOpenDialogs() {
 /** Keeps the second tap of a double tap from reaching a screen or dialog that has just appeared. */
 export function suppressDoubleTap() {
   useInteractionStore.setState({ isSuppressingTaps: true });
-  setTimeout(
+  clearTimeout(suppressionTimeoutId);
+  suppressionTimeoutId = setTimeout(
     () => useInteractionStore.setState({ isSuppressingTaps: false }),
     DOUBLE_TAP_TIMEOUT_MS,
   );

@@ -93,7 +93,7 @@ describe('a pressed reminder', () => {
 
     await pressReminder(notifier, { paymentDate: '2027-05-25' });
 
-    expect(screen.getByRole('heading', { name: 'Payday' })).toBeOnTheScreen();
+    expect(screen.getByText('Tue, May 25')).toBeOnTheScreen();
   });
 
   it('opens Home when its shift no longer exists', async () => {

@@ -25,13 +25,13 @@ function estimateTextWidth(text) {
 export function ShiftLabel({ text, color, isFilled, hasDot = true }) {
   const { width } = useWindowDimensions();
   const labelWidth = (width - GRID_INSETS) / DAYS_PER_WEEK - CELL_INSETS;
-  const hasRoomForDot = estimateTextWidth(text) + DOT_WIDTH <= labelWidth;
+  const hasWidthForDot = estimateTextWidth(text) + DOT_WIDTH <= labelWidth;
 
   return (
     <View
       style={[styles.label, { backgroundColor: isFilled ? color : color + TINT_ALPHA.shiftLabel }]}
     >
-      {hasDot && hasRoomForDot && (
+      {hasDot && hasWidthForDot && (
         <ColorDot color={isFilled ? FIXED_COLORS.onHero : color} size={DOT_WIDTH - 1} />
       )}
       <AppText

@@ -73,6 +73,7 @@ export function FormScreen({
             ref={scrollViewRef}
             bottomOffset={footerHeight + SPACING.xxl}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
           >
             <View
               ref={contentRef}

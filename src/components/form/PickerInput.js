@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FIELD_HEIGHT, ICON_SIZE, RADIUS, SPACING } from '../../constants/tokens';
 import { AppIcon } from '../AppIcon';
@@ -40,18 +40,13 @@ export function PickerInput({
 }) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openDialog() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldContainer containerRef={containerRef} errorMessage={errorMessage} helpText={helpText}>
       <FieldOutline label={label} hasError={Boolean(errorMessage)}>
         <Touchable
           aria-label={label}
           aria-valuetext={text}
-          onPress={openDialog}
+          onPress={() => setIsOpen(true)}
           style={styles.button}
         >
           {icon && <AppIcon name={icon} size={ICON_SIZE.md} />}

@@ -1,21 +1,24 @@
 import { useState } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { OutlinedInput } from './OutlinedInput';
 import { useFormField } from './useFormField';
 
-/**
- * A free-text field. The native input is uncontrolled and has no `maxLength`, because both break
- * Japanese composition on iOS: https://github.com/facebook/react-native/issues/56463
- */
+// `value` and `maxLength` both break Japanese composition on iOS:
+// https://github.com/facebook/react-native/issues/56463
+function UncontrolledInput({ value, ...inputProps }) {
+  const [defaultValue] = useState(value);
+  return <TextInput {...inputProps} defaultValue={defaultValue} />;
+}
+
+/** A free-text field. It shows a value that is set from code only after a remount. */
 export function TextField({ name, ...inputProps }) {
-  const field = useFormField(name);
-  const [defaultValue] = useState(field.value);
+  // A change of text colour or size makes the native input show its `defaultValue` again.
+  const inputKey = `${useTheme().dark}/${useWindowDimensions().fontScale}`;
   return (
     <OutlinedInput
-      {...field}
-      render={({ value, ...nativeProps }) => (
-        <NativeTextInput {...nativeProps} defaultValue={defaultValue} />
-      )}
+      {...useFormField(name)}
+      render={(nativeProps) => <UncontrolledInput key={inputKey} {...nativeProps} />}
       {...inputProps}
     />
   );

@@ -7,9 +7,9 @@ import { listUpcomingPeriods } from '../../domain/paySchedule';
 import { dailyPayDelaySchema, hasOrderedClosings } from '../../domain/schemas/workplace';
 import { formatDate, formatDateRange } from '../../formatters/date';
 import { useToday } from '../../hooks/useClock';
-import { ValueRow } from '../Amount';
 import { AppText, SecondaryText } from '../AppText';
 import { Card } from '../Card';
+import { ValueRow } from '../ValueRow';
 
 const PREVIEW_PERIOD_COUNT = 3;
 

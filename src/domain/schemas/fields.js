@@ -1,4 +1,4 @@
-// Field schemas. An issue's `message` is an error code, translated under `validation` in i18n.
+// Field schemas. An issue's `message` is an error code; a form translates it under `validation`.
 // `zod/v3` is 0.46 MB less Hermes bytecode than the package's root entry.
 import { z } from 'zod/v3';
 import { isCalendarDate, isEnterableDate } from '../date';

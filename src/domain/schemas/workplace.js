@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { replaceAtIndex } from '../collections';
 import { END_OF_MONTH } from '../date';
 import {
   calendarDateSchema,
@@ -75,10 +76,7 @@ export const WORKPLACE_FIELDS = Object.keys(workplaceSchema.sourceType().shape);
 /** Validates a replacement for `rateHistory[rateIndex]`, which must stay between its neighbours. */
 export function createEarlierRateSchema(rateHistory, rateIndex) {
   return earlierRateSchema.refine(
-    (editedRate) =>
-      hasAscendingEndDates(
-        rateHistory.map((rate, index) => (index === rateIndex ? editedRate : rate)),
-      ),
+    (editedRate) => hasAscendingEndDates(replaceAtIndex(rateHistory, rateIndex, editedRate)),
     { path: ['endDate'], message: 'rateOrder' },
   );
 }

@@ -11,7 +11,7 @@ import { formatMonth } from '../../formatters/date';
 import { joinDetails } from '../../formatters/text';
 import { formatDuration } from '../../formatters/time';
 import { formatYen } from '../../formatters/yen';
-import { playHaptic } from '../../hooks/haptics';
+import { playHaptic } from '../../hooks/feedback';
 import { focusDate, toggleSelectedDate } from '../../stores/calendarStore';
 import { SwipeArea } from './SwipeArea';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
 import { NewTemplateChip } from '../../components/NewTemplateChip';
+import { QueryFailureNotice } from '../../components/QueryContent';
 import { useApplyTemplate } from '../../hooks/usePlanning';
 import { useActiveTemplateEntries } from '../../hooks/useTemplates';
 import { suppressDoubleTap } from '../../stores/interactionStore';
@@ -8,7 +9,7 @@ import { suppressDoubleTap } from '../../stores/interactionStore';
 /** Adds a shift on each of `dates` with one tap on a template. */
 export function QuickAddChips({ dates }) {
   const { t } = useTranslation();
-  const { data: templateEntries = [] } = useActiveTemplateEntries();
+  const templatesQuery = useActiveTemplateEntries();
   const applyMutation = useApplyTemplate();
 
   function applyTemplate(template) {
@@ -17,9 +18,10 @@ export function QuickAddChips({ dates }) {
     applyMutation.mutate({ template, dates });
   }
 
+  if (templatesQuery.isError) return <QueryFailureNotice query={templatesQuery} />;
   return (
     <ChipRow>
-      {templateEntries.map(({ template, workplace }) => (
+      {templatesQuery.data?.map(({ template, workplace }) => (
         <Chip
           key={template.id}
           icon="plus"

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { ANIMATION_DURATION_MS } from '../../constants/tokens';
 
 const MIN_SWIPE_DISTANCE = 56;
-const DRAG_RESISTANCE = 0.3;
+const DRAG_TRANSLATION_RATIO = 0.3;
 
 /** Calls `onSwipe(1)` on a swipe to the left and `onSwipe(-1)` on one to the right. */
 export function SwipeArea({ onSwipe, children }) {
@@ -15,7 +15,7 @@ export function SwipeArea({ onSwipe, children }) {
     // A vertical drag must fail the gesture, so that the enclosing view can scroll.
     .activeOffsetX([-16, 16])
     .failOffsetY([-16, 16])
-    .onUpdate((event) => translationX.set(event.translationX * DRAG_RESISTANCE))
+    .onUpdate((event) => translationX.set(event.translationX * DRAG_TRANSLATION_RATIO))
     .onEnd((event, isComplete) => {
       translationX.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
       if (!isComplete || Math.abs(event.translationX) < MIN_SWIPE_DISTANCE) return;

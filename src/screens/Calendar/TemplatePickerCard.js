@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { Card } from '../../components/Card';
 import { ColorBarRow } from '../../components/ColorBarRow';
 import { NoTemplateState } from '../../components/NoTemplateState';
+import { QueryFailureNotice } from '../../components/QueryContent';
 import { TwoColumnGrid } from '../../components/TwoColumnGrid';
 import { RADIUS, SPACING } from '../../constants/tokens';
 import { formatTimeRange } from '../../formatters/time';
@@ -13,11 +14,12 @@ import { useActiveTemplateEntries } from '../../hooks/useTemplates';
 export function TemplatePickerCard({ selectedDates }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data: templateEntries } = useActiveTemplateEntries();
+  const templatesQuery = useActiveTemplateEntries();
+  const templateEntries = templatesQuery.data;
   const applyMutation = useApplyTemplate();
   const hasSelection = selectedDates.length > 0;
 
-  if (!templateEntries) return null;
+  if (!templateEntries) return <QueryFailureNotice query={templatesQuery} />;
   if (templateEntries.length === 0) {
     return (
       <Card>

@@ -10,7 +10,7 @@ import { useWorkplaces } from '../../hooks/useWorkplaces';
 import { BackupCard } from './BackupCard';
 import { ExportCard } from './ExportCard';
 
-const MIGRATION_STEPS = ['save', 'transfer', 'restore'];
+const DEVICE_TRANSFER_STEPS = ['save', 'transfer', 'restore'];
 
 /** Route parameter: the optional export `selection` of the screen that opened this one. */
 export function ExportScreen({ route }) {
@@ -30,7 +30,7 @@ export function ExportScreen({ route }) {
         />
         <BackupCard />
         <RowCard title={t('backup.newPhoneTitle')}>
-          {MIGRATION_STEPS.map((step, index) => (
+          {DEVICE_TRANSFER_STEPS.map((step, index) => (
             <ListRow
               key={step}
               icon={`numeric-${index + 1}-circle-outline`}

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeDeviceCalendar } from '../../../dev/deviceCalendar.fake';
 import { buildBackup, buildShift } from '../../../test/builders';
-import {
-  enterForeground,
-  getButton,
-  openExportScreen,
-  pressButton,
-  queryButton,
-  selectOption,
-} from '../../../test/interactions';
+import { getButton, openExportScreen, pressButton, selectOption } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { listStoredShifts } from '../../../test/testAdapters';
 
@@ -126,32 +119,4 @@ it('undoes a restore after a restart', async () => {
   await pressButton('Undo restore');
 
   expect(await listStoredShifts(app)).toMatchObject([shift]);
-});
-
-describe('Home’s backup reminder', () => {
-  async function changeDataAndReturnOn(dateTime) {
-    const { clock } = await renderApp();
-    await pressButton('Add shift');
-    await pressButton('Save');
-    clock.setDateTime(dateTime);
-    await enterForeground();
-  }
-
-  it('is absent 29 days after a change', async () => {
-    await changeDataAndReturnOn('2027-05-05 12:00');
-
-    expect(screen.getByText('Wednesday, May 5')).toBeOnTheScreen();
-    expect(queryButton('Save a backup')).toBeNull();
-  });
-
-  it.each(['Save a backup', 'Remind me in 30 days'])(
-    'is removed by "%s" after 30 days',
-    async (label) => {
-      await changeDataAndReturnOn('2027-05-06 12:00');
-
-      await pressButton(label);
-
-      expect(queryButton('Save a backup')).toBeNull();
-    },
-  );
 });

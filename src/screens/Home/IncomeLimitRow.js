@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { splitDate } from '../../domain/date';
 import { formatYen } from '../../formatters/yen';
 import { useToday } from '../../hooks/useClock';
-import { useYear } from '../../hooks/useSummary';
+import { useYear } from '../../hooks/useYear';
 
 /** Has its own query, so that the rest of Home does not wait for a year of shifts. */
 export function IncomeLimitRow() {

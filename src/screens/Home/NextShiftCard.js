@@ -10,7 +10,7 @@ import { isOvernight } from '../../domain/shiftTime';
 import { formatDate, formatRelativeDay } from '../../formatters/date';
 import { joinDetails } from '../../formatters/text';
 import { formatCountdown, formatTimeRange } from '../../formatters/time';
-import { playHaptic } from '../../hooks/haptics';
+import { playHaptic } from '../../hooks/feedback';
 
 export function NextShiftCard({ pricedShift, today, minutesUntilStart, onOpen }) {
   const { t } = useTranslation();

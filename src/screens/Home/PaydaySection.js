@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LargeAmount } from '../../components/Amount';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { CardHeader } from '../../components/Card';
 import { DotLabel } from '../../components/ColorDot';
+import { LargeAmount } from '../../components/LargeAmount';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { getShiftStatus } from '../../domain/nextShift';
+import { getShiftStatus } from '../../domain/shiftStatus';
 import { formatTime } from '../../formatters/time';
 import { useNow } from '../../hooks/useClock';
 import { NextShiftCard } from './NextShiftCard';

@@ -31,12 +31,15 @@ export function PaydayScreen({ route }) {
     // A payslip outlives its payday when the shifts are deleted or the pay schedule changes.
     return (
       <ScreenScrollView>
-        {payslipEntries.length > 0 && <PayslipCard payslipEntries={payslipEntries} />}
-        <EmptyState
-          icon="cash-remove"
-          title={t('payday.emptyTitle', { date: formatDate(paymentDate, t) })}
-          message={t('payday.emptyMessage')}
-        />
+        {payslipEntries.length > 0 ? (
+          <PayslipCard payslipEntries={payslipEntries} />
+        ) : (
+          <EmptyState
+            icon="cash-remove"
+            title={t('payday.emptyTitle', { date: formatDate(paymentDate, t) })}
+            message={t('payday.emptyMessage')}
+          />
+        )}
       </ScreenScrollView>
     );
   }

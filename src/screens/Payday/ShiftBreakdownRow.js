@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ValueRow } from '../../components/Amount';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { DatedRow } from '../../components/DatedRow';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Tag } from '../../components/Tag';
+import { ValueRow } from '../../components/ValueRow';
 import { isOvernight } from '../../domain/shiftTime';
 import { formatPayAssumptions, formatPayBreakdown } from '../../formatters/payBreakdown';
 import { formatTimeRange } from '../../formatters/time';

@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ValueRow } from '../../components/Amount';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DeleteAction } from '../../components/DeleteAction';
@@ -8,6 +7,7 @@ import { DateField } from '../../components/form/DateTimeField';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { YenField } from '../../components/form/NumberField';
 import { useRecordForm } from '../../components/form/useRecordForm';
+import { ValueRow } from '../../components/ValueRow';
 import { SPACING } from '../../constants/tokens';
 import { parseNumberInput } from '../../domain/numberInput';
 import { incomeSchema } from '../../domain/schemas/fields';

@@ -10,8 +10,9 @@ import { RepricingDialog } from '../../components/workplaceForm/RepricingDialog'
 import {
   parseRateFormValues,
   toRateFormValues,
-} from '../../components/workplaceForm/useWorkplaceForm';
+} from '../../components/workplaceForm/rateFormValues';
 import { WageFields } from '../../components/workplaceForm/WageFields';
+import { replaceAtIndex } from '../../domain/collections';
 import { createEarlierRateSchema } from '../../domain/schemas/workplace';
 import { formatWage } from '../../formatters/workplace';
 import { useSaveWorkplace } from '../../hooks/useWorkplaces';
@@ -31,9 +32,7 @@ export function RateEditorScreen({ route }) {
   });
 
   function requestEdit(editedRate) {
-    const rateHistory = workplace.rateHistory.map((rate, index) =>
-      index === rateIndex ? editedRate : rate,
-    );
+    const rateHistory = replaceAtIndex(workplace.rateHistory, rateIndex, editedRate);
     setConfirmation({
       title: t('rate.editConfirmTitle'),
       workplace: { ...workplace, rateHistory },

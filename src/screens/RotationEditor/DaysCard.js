@@ -12,6 +12,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { NewTemplateChip } from '../../components/NewTemplateChip';
 import { NoTemplateState } from '../../components/NoTemplateState';
 import { SPACING } from '../../constants/tokens';
+import { replaceAtIndex } from '../../domain/collections';
 import { MAX_ROTATION_DAYS } from '../../domain/schemas/rotation';
 import { filterActiveEntries } from '../../domain/template';
 import { formatRotationCycle } from '../../formatters/rotation';
@@ -81,11 +82,7 @@ export function DaysCard({ templateEntries }) {
           actions={[
             { label: t('rotation.removeDay'), variant: 'destructive', onPress: removeEditedDay },
           ]}
-          onChange={(selectedId) =>
-            onChange(
-              days.map((templateId, index) => (index === editedIndex ? selectedId : templateId)),
-            )
-          }
+          onChange={(selectedId) => onChange(replaceAtIndex(days, editedIndex, selectedId))}
           onDismiss={() => setEditedIndex(null)}
         />
       )}

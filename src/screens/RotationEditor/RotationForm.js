@@ -16,14 +16,14 @@ export function RotationForm({ title, initialRotation, isStored, templateEntries
   const saveMutation = useSaveRotation();
   const deleteMutation = useDeleteRotation();
   const form = useRecordForm({ schema: rotationSchema, defaultValues: initialRotation });
-  const [suggestedName, setSuggestedName] = useState('');
+  const [suggestedNames, setSuggestedNames] = useState(['']);
   const activeTemplates = filterActiveEntries(templateEntries).map(({ template }) => template);
 
   function applyPattern(days, patternLabel) {
     setFormValues(form, { days });
-    if (!['', suggestedName].includes(form.getValues('name'))) return;
+    if (!suggestedNames.includes(form.getValues('name'))) return;
     setFormValues(form, { name: patternLabel });
-    setSuggestedName(patternLabel);
+    setSuggestedNames([...suggestedNames, patternLabel]);
   }
 
   const deleteAction = (
@@ -46,7 +46,7 @@ export function RotationForm({ title, initialRotation, isStored, templateEntries
     >
       <Card>
         {/* The input is uncontrolled, so it shows a suggested name only by remounting. */}
-        <TextField key={suggestedName} name="name" label={t('rotation.name')} />
+        <TextField key={suggestedNames.length} name="name" label={t('rotation.name')} />
       </Card>
       <DaysCard templateEntries={templateEntries} />
       {activeTemplates.length > 0 && (

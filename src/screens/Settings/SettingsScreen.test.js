@@ -22,7 +22,7 @@ it('applies the language at once', async () => {
 
   await selectOption('Language', '日本語');
 
-  expect(screen.getByRole('tab', { name: 'ホーム' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('ホーム')).toBeOnTheScreen();
 });
 
 it('applies the theme at once', async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ValueRow } from '../../components/Amount';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Touchable } from '../../components/Touchable';
+import { ValueRow } from '../../components/ValueRow';
 import { MAX_FIXED_FONT_SCALE, SPACING } from '../../constants/tokens';
 import { formatPayAssumptions, formatPayBreakdown } from '../../formatters/payBreakdown';
 import { formatDuration } from '../../formatters/time';

@@ -6,6 +6,7 @@ import {
   parsePresetFormValues,
   toPresetFormValues,
 } from '../../components/shiftForm/presetFormValues';
+import { adaptPresetToDate } from '../../domain/rates';
 import { hasEqualPreset, listRecentPresets } from '../../domain/template';
 import { formatTimeRange } from '../../formatters/time';
 
@@ -37,7 +38,12 @@ export function PresetChips({ templates, recentShifts, workplaces }) {
           color={workplaces.find(({ id }) => id === preset.workplaceId).color}
           isSelected={hasEqualPreset(preset, currentPreset)}
           accessibilityHint={t('shiftEditor.loadPresetHint')}
-          onPress={() => setFormValues(form, { ...toPresetFormValues(preset), templateId })}
+          onPress={() =>
+            setFormValues(form, {
+              ...toPresetFormValues(adaptPresetToDate(preset, workplaces, currentPreset.date)),
+              templateId,
+            })
+          }
         />
       ))}
     </ChipRow>

@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateTimeField';
@@ -10,11 +11,23 @@ import {
 import { TwoColumnGrid } from '../../components/TwoColumnGrid';
 import { EstimateCard } from './Estimate';
 import { PresetChips } from './PresetChips';
+import { setShiftDate } from './setShiftDate';
 import { ShiftOptionsCard } from './ShiftOptionsCard';
+
+function ShiftDateField({ workplaces }) {
+  const { t } = useTranslation();
+  const form = useFormContext();
+  return (
+    <DateField
+      name="date"
+      label={t('shift.date')}
+      onChange={(date) => setShiftDate(form, workplaces, date)}
+    />
+  );
+}
 
 /** Memoized, so that the state changes of a save do not render every field again. */
 export const ShiftFields = memo(function ShiftFields({ workplaces, templates, recentShifts }) {
-  const { t } = useTranslation();
   const [focusRequest, setFocusRequest] = useState(null);
   return (
     <>
@@ -22,7 +35,7 @@ export const ShiftFields = memo(function ShiftFields({ workplaces, templates, re
       <Card>
         <WorkplaceField workplaces={workplaces} />
         <TwoColumnGrid>
-          <DateField name="date" label={t('shift.date')} />
+          <ShiftDateField workplaces={workplaces} />
           <BreakField />
         </TwoColumnGrid>
         <TimeRangeFields />

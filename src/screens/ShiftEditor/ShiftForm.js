@@ -14,6 +14,7 @@ import { useDeleteShifts, useSaveShift } from '../../hooks/useShifts';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { EstimateSummary } from './Estimate';
 import { OverlapNotice } from './OverlapNotice';
+import { setShiftDate } from './setShiftDate';
 import { ShiftActionsCard } from './ShiftActionsCard';
 import { ShiftFields } from './ShiftFields';
 
@@ -41,7 +42,8 @@ export function ShiftForm({ draft, isStoredInitially, workplaces, templates }) {
   /** Turns the form into a new shift on `date`, which leaves the stored shift unchanged. */
   function duplicateShift(date) {
     setIsStored(false);
-    setFormValues(form, { id: duplicateId, date, isHoliday: false });
+    setFormValues(form, { id: duplicateId, isHoliday: false });
+    setShiftDate(form, workplaces, date);
     showSnackbar(t('shiftEditor.duplicated', { date: formatDate(date, t) }));
   }
 

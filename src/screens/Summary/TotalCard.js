@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LargeAmount, ValueRow } from '../../components/Amount';
 import { SecondaryText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LargeAmount } from '../../components/LargeAmount';
 import { PayPartLegend } from '../../components/PayPartLegend';
 import { PayBar } from '../../components/StackedBar';
+import { ValueRow } from '../../components/ValueRow';
 import { SPACING } from '../../constants/tokens';
 import { ALLOWANCE_PARTS } from '../../domain/payTotals';
 import { formatYen } from '../../formatters/yen';

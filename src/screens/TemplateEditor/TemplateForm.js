@@ -15,21 +15,18 @@ import {
   parsePresetFormValues,
   toPresetFormValues,
 } from '../../components/shiftForm/presetFormValues';
-import { getRate } from '../../domain/rates';
 import { templateSchema } from '../../domain/schemas/template';
 import { isOvernight } from '../../domain/shiftTime';
 import { formatTemplateDeletion } from '../../formatters/rotation';
-import { useToday } from '../../hooks/useClock';
 import { useDeleteTemplate, useSaveTemplate } from '../../hooks/useTemplates';
 import { NameCard } from './NameCard';
 
 function PayOptionsCard({ workplaces }) {
-  const today = useToday();
   const preset = parsePresetFormValues(useWatch());
   const workplace = workplaces.find(({ id }) => id === preset.workplaceId);
   return (
     <RowCard>
-      <MorePayOptions rate={getRate(workplace, today)} isAlwaysOpen={isOvernight(preset)} />
+      <MorePayOptions rate={workplace} isAlwaysOpen={isOvernight(preset)} />
     </RowCard>
   );
 }

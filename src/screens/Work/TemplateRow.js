@@ -8,7 +8,7 @@ import { ColorBarRow } from '../../components/ColorBarRow';
 import { SPACING } from '../../constants/tokens';
 import { joinDetails } from '../../formatters/text';
 import { formatTimeRange } from '../../formatters/time';
-import { playHaptic } from '../../hooks/haptics';
+import { playHaptic } from '../../hooks/feedback';
 
 // A drag that starts after the finger has lifted never ends, so a tap must not start one.
 const HANDLE_DELAY_MS = 120;

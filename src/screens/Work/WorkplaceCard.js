@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ValueRow } from '../../components/Amount';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText, SecondaryText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Separator } from '../../components/Separator';
 import { Tag } from '../../components/Tag';
+import { ValueRow } from '../../components/ValueRow';
 import { MAX_FIXED_FONT_SCALE, SPACING } from '../../constants/tokens';
 import { findUpcomingRate } from '../../domain/rateHistory';
 import { getPremiumPercents, getRate } from '../../domain/rates';

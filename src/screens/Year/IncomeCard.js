@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LargeAmount, ValueRow } from '../../components/Amount';
 import { AppIcon } from '../../components/AppIcon';
 import { SecondaryText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
+import { LargeAmount } from '../../components/LargeAmount';
 import { ListRow } from '../../components/ListRow';
 import { Separator } from '../../components/Separator';
 import { StackedBar } from '../../components/StackedBar';
+import { ValueRow } from '../../components/ValueRow';
 import { ICON_SIZE, SPACING, UNPAID_OPACITY } from '../../constants/tokens';
 import { formatMonthDay } from '../../formatters/date';
 import { formatYen } from '../../formatters/yen';

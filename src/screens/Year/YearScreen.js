@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getYearRange, isEnterableDate, splitDate } from '../../domain/date';
 import { useToday } from '../../hooks/useClock';
-import { useYear } from '../../hooks/useSummary';
+import { useYear } from '../../hooks/useYear';
 import { IncomeCard } from './IncomeCard';
 import { MonthChartCard } from './MonthChartCard';
 import { MonthListCard } from './MonthListCard';

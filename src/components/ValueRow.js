@@ -1,17 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_FIXED_FONT_SCALE, SPACING } from '../constants/tokens';
-import { formatYen } from '../formatters/yen';
+import { SPACING } from '../constants/tokens';
 import { AppText, SecondaryText } from './AppText';
 import { layoutStyles } from './layoutStyles';
-
-/** The one large figure of a card. */
-export function LargeAmount({ amount }) {
-  return (
-    <AppText variant="displayMedium" color="secondary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-      {formatYen(amount)}
-    </AppText>
-  );
-}
 
 /** A `label`, its optional `detail` such as a formula, and the right-aligned `value` text. */
 export function ValueRow({

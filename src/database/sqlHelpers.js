@@ -38,3 +38,9 @@ export function upsertKeyValues(connection, table, values) {
   }));
   return upsertRows(connection, table, ['key', 'value'], rows);
 }
+
+/** Returns the number of rows that `connection` has written since it was opened. */
+export async function getTotalChangeCount(connection) {
+  const row = await connection.getFirstAsync('SELECT total_changes() AS changeCount');
+  return row.changeCount;
+}
