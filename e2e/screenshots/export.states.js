@@ -34,10 +34,13 @@ captureScreen(
       await selectRange(app, 'custom');
       await app.pickValue(app.t('export.startDate'), '2028-01-01');
     },
-    'calendar-done': exportToCalendar,
+    'calendar-started': exportToCalendar,
     'restore-dialog': pickSampleBackup,
     'restore-invalid': (app) => app.pickBackup('README.md'),
-    restored: restoreSampleBackup,
+    restored: async (app) => {
+      await restoreSampleBackup(app);
+      await app.getText('Restored, with').waitFor();
+    },
   },
 );
 captureScreen(

@@ -4,7 +4,7 @@ import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /** Fills a screen that needs a workplace. `children` are further actions. */
-export function NoWorkplaceState({ children }) {
+export function NoWorkplaceState({ hasArchivedWorkplaces = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,7 +13,9 @@ export function NoWorkplaceState({ children }) {
         icon="calendar-month"
         hasBadges
         title={t('workplace.emptyTitle')}
-        message={t('workplace.emptyMessage')}
+        message={t(
+          hasArchivedWorkplaces ? 'workplace.allArchivedMessage' : 'workplace.emptyMessage',
+        )}
         action={{
           label: t('workplace.add'),
           onPress: () => navigation.navigate('WorkplaceEditor'),

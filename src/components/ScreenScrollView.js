@@ -5,9 +5,9 @@ import { FLOATING_ACTION_CLEARANCE } from './FloatingAction';
 import { layoutStyles } from './layoutStyles';
 
 /** A scrolling column of cards. `hasBottomClearance` lets the last card scroll above a floating button or snackbar. */
-export function ScreenScrollView({ hasBottomClearance = false, children }) {
+export function ScreenScrollView({ ref, hasBottomClearance = false, children }) {
   return (
-    <ScrollView contentContainerStyle={styles.container}>
+    <ScrollView ref={ref} contentContainerStyle={styles.container}>
       <FadeInView
         style={[
           layoutStyles.listContent,

@@ -33,7 +33,6 @@ export function getWorkplaceUsage(connection, workplaceId, now) {
        (SELECT COUNT(*) FROM shifts WHERE workplaceId = ?1) AS shiftCount,
        (SELECT COUNT(*) FROM shifts WHERE workplaceId = ?1 AND (date, start) > (?2, ?3))
          AS futureShiftCount,
-       (SELECT COUNT(*) FROM templates WHERE workplaceId = ?1) AS templateCount,
        (SELECT COUNT(*) FROM payslips WHERE workplaceId = ?1) AS payslipCount`,
     [workplaceId, now.date, now.time],
   );

@@ -1,4 +1,4 @@
-import { joinDetails, joinSentences } from './text';
+import { joinDetails } from './text';
 
 /** `6-day cycle · 4 shifts` */
 export function formatRotationCycle(days, t) {
@@ -9,13 +9,16 @@ export function formatRotationCycle(days, t) {
   );
 }
 
-/** Describes what deleting a template does to its shifts and to the `rotations` that use it. */
-export function formatTemplateDeletion(templateId, rotations, t) {
-  const rotationSentences = rotations.map(({ name, days }) => {
-    const hasOtherWork = days.some((dayTemplateId) => ![null, templateId].includes(dayTemplateId));
-    return t(hasOtherWork ? 'template.deleteChangesRotation' : 'template.deleteRemovesRotation', {
-      name,
+/** Returns a sentence for each of `rotations` that deleting the templates `templateIds` changes. */
+export function formatRotationChanges(templateIds, rotations, t) {
+  return rotations
+    .filter(({ days }) => days.some((templateId) => templateIds.includes(templateId)))
+    .map(({ name, days }) => {
+      const hasOtherWork = days.some(
+        (templateId) => templateId !== null && !templateIds.includes(templateId),
+      );
+      return t(hasOtherWork ? 'template.deleteChangesRotation' : 'template.deleteRemovesRotation', {
+        name,
+      });
     });
-  });
-  return joinSentences([t('template.deleteKeepsShifts'), ...rotationSentences], t);
 }

@@ -15,6 +15,12 @@ export function formatTimeRange(timeRange, t) {
   });
 }
 
+export function formatTimeRanges(timeRanges, t) {
+  return timeRanges
+    .map((timeRange) => formatTimeRange(timeRange, t))
+    .join(t('common.listSeparator'));
+}
+
 /** `8h`, `9h 30m` or `45m` */
 export function formatDuration(minuteCount, t) {
   const { hours, minutes } = splitMinutes(minuteCount);

@@ -299,6 +299,7 @@ export const en = {
     nextPayday: 'Next payday {{date}}',
     namesWithOthers: '{{name}} and {{otherCount}} more',
     listTitle: 'Workplaces',
+    allArchivedMessage: 'Your workplaces are archived. To return to one, open it on the Work tab.',
   },
   paySchedule: {
     title: 'Pay schedule',
@@ -527,6 +528,8 @@ export const en = {
     cycleCountInput: 'Number of cycles',
     monthsShort: '{{monthCount}} mo',
     checkLength: 'Check the dates above.',
+    overrideHelp:
+      'Uses this workplace’s pay. A wage or allowance in another job’s template is left out.',
   },
   payOptions: {
     title: 'More pay options',
@@ -570,7 +573,7 @@ export const en = {
     until: 'Until {{date}}',
     otherDate: 'Another date',
     startDate: 'First day of the new rate',
-    startTooEarly: 'Choose a date after {{date}}, when the latest rate starts.',
+    startTooEarly: 'Choose a date after {{date}}, or first remove that change under Earlier rates.',
     correct: 'Correct the current rate',
     changedShifts_one: 'Pay changes for {{count}} shift.',
     changedShifts_other: 'Pay changes for {{count}} shifts.',
@@ -589,8 +592,9 @@ export const en = {
     clearsOverrides: 'Shifts and templates with a wage of their own switch to the new wage.',
     cancelLatest: 'Remove the {{date}} change',
     cancelLatestMessage:
-      'The rate stays at {{rate}}. Other unsaved changes on this screen are discarded.',
+      '{{rate}} continues in its place. Other unsaved changes on this screen are discarded.',
     editConfirmTitle: 'Change this rate?',
+    cancelLatestConfirm: 'Remove change',
   },
   payslip: {
     title: 'Payslip',
@@ -612,6 +616,7 @@ export const en = {
     deleteMessage: 'Your year counts the estimate again.',
     paymentDate: 'Paid on',
     noEstimate: 'No shifts to compare it with',
+    paidOnOtherDate: 'Covered by the {{date}} payslip',
   },
   year: {
     title: 'Year',

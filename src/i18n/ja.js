@@ -298,6 +298,8 @@ export const ja = {
     nextPayday: '次の給料日 {{date}}',
     namesWithOthers: '{{name}} ほか{{otherCount}}件',
     listTitle: '勤務先',
+    allArchivedMessage:
+      '勤務先はすべてアーカイブ済みです。復帰する場合は「勤務先」タブから開いてください。',
   },
   paySchedule: {
     title: '締め日と給料日',
@@ -527,6 +529,8 @@ export const ja = {
     cycleCountInput: '回数',
     monthsShort: '{{monthCount}}か月',
     checkLength: '期間を確認してください。',
+    overrideHelp:
+      'この勤務先の給与で計算します。他の勤務先のテンプレートの時給・手当は引き継ぎません。',
   },
   payOptions: {
     title: '手当・休憩の詳細',
@@ -570,7 +574,8 @@ export const ja = {
     until: '{{date}}まで',
     otherDate: '日付を指定',
     startDate: '適用開始日',
-    startTooEarly: '最新の給与設定が始まる{{date}}より後の日付を選んでください。',
+    startTooEarly:
+      '{{date}}より後の日付を選ぶか、先に「変更前の給与設定」でその変更を取り消してください。',
     correct: '現在の設定を修正',
     changedShifts_one: 'シフト{{count}}件の給料が変わります。',
     changedShifts_other: 'シフト{{count}}件の給料が変わります。',
@@ -588,8 +593,9 @@ export const ja = {
     correctMessage: 'この設定のシフトをすべて再計算します。',
     clearsOverrides: '個別に時給・日給を設定したシフトとテンプレートも、新しい金額になります。',
     cancelLatest: '{{date}}からの変更を取り消す',
-    cancelLatestMessage: '{{rate}}のままになります。この画面の未保存の変更は破棄されます。',
+    cancelLatestMessage: '{{rate}}が引き続き適用されます。この画面の未保存の変更は破棄されます。',
     editConfirmTitle: '給与設定を変更しますか？',
+    cancelLatestConfirm: '変更を取り消す',
   },
   payslip: {
     title: '給与明細',
@@ -611,6 +617,7 @@ export const ja = {
     deleteMessage: '年収は見込み額での計算に戻ります。',
     paymentDate: '支給日',
     noEstimate: '比較するシフトがありません',
+    paidOnOtherDate: '{{date}}の給与明細に含まれます',
   },
   year: {
     title: '年間',

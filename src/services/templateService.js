@@ -13,7 +13,7 @@ export function loadTemplateEntries({ database }) {
 }
 
 /**
- * Resolves to `{ template, rotations }`: the stored template and the rotations that use it, or
+ * Resolves to `{ template, rotations }`: every rotation, and the stored template or
  * without `templateId` a new template with the optional `preset`.
  */
 export function loadTemplateDraft({ database, generateId }, { templateId, preset }) {
@@ -26,8 +26,7 @@ export function loadTemplateDraft({ database, generateId }, { templateId, preset
       ...(preset ?? createDefaultPreset(null)),
       sortOrder: (templates.at(-1)?.sortOrder ?? -1) + 1,
     };
-    const rotations = await listRotations(connection);
-    return { template, rotations: rotations.filter(({ days }) => days.includes(template.id)) };
+    return { template, rotations: await listRotations(connection) };
   });
 }
 

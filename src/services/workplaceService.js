@@ -1,4 +1,4 @@
-import { deleteRotationsWithoutWorkingDay } from '../database/rotationRepository';
+import { deleteRotationsWithoutWorkingDay, listRotations } from '../database/rotationRepository';
 import { getSettings } from '../database/settingsRepository';
 import {
   listExportedShifts,
@@ -25,6 +25,12 @@ import { readUpcomingPaydays } from './paydayService';
 import { runShiftTransaction } from './shiftChangeService';
 import { runWrite } from './writeService';
 
+async function readWorkplaceTemplates(connection, workplaceId) {
+  return (await listTemplates(connection)).filter(
+    (template) => template.workplaceId === workplaceId,
+  );
+}
+
 export function loadWorkplaces({ database }) {
   return database.runQuery(listWorkplaces);
 }
@@ -43,7 +49,7 @@ export function loadWorkplaceOverviews({ database }, { today }) {
 
 /**
  * Resolves to `{ workplace, usage }`: the stored workplace, or a new draft without `workplaceId`,
- * and the counts of its dependent records.
+ * and what deleting it would affect.
  */
 export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceId }) {
   const now = clock.now();
@@ -57,7 +63,11 @@ export function loadWorkplaceDraft({ database, clock, generateId }, { workplaceI
         existingWorkplaces,
         settings: await getSettings(connection),
       });
-    const usage = await getWorkplaceUsage(connection, workplace.id, toWallClock(now));
+    const usage = {
+      ...(await getWorkplaceUsage(connection, workplace.id, toWallClock(now))),
+      templateIds: (await readWorkplaceTemplates(connection, workplace.id)).map(({ id }) => id),
+      rotations: await listRotations(connection),
+    };
     return { workplace, usage };
   });
 }
@@ -88,9 +98,7 @@ async function clearInvalidWageOverrides(connection, storedWorkplace, workplace)
       .map((preset) => ({ ...preset, wageOverride: null }));
   }
 
-  const templates = (await listTemplates(connection)).filter(
-    ({ workplaceId }) => workplaceId === workplace.id,
-  );
+  const templates = await readWorkplaceTemplates(connection, workplace.id);
   await upsertTemplates(connection, clearOverrides(templates));
   await upsertShifts(
     connection,

@@ -52,7 +52,7 @@ export function RestoreDialogs({ candidateMutation, restoreMutation }) {
       message={joinSentences(
         [
           exportedAt && t('restore.dataAsOf', { timestamp: formatTimestamp(exportedAt, t) }),
-          t('restore.confirmMessage'),
+          candidate.currentCounts.workplaces > 0 && t('restore.confirmMessage'),
         ],
         t,
       )}

@@ -4,6 +4,8 @@ import { WEEKDAYS } from '../../domain/date';
 import { getEffectiveMonthOffset } from '../../domain/payPeriod';
 import { MAX_FIRST_CLOSING_DAY } from '../../domain/schemas/workplace';
 import { formatWeekday } from '../../formatters/date';
+import { formatPaySchedule } from '../../formatters/workplace';
+import { SecondaryText } from '../AppText';
 import { NumberField } from '../form/NumberField';
 import { SelectField } from '../form/SelectField';
 import { TwoColumnGrid } from '../TwoColumnGrid';
@@ -44,6 +46,7 @@ function MonthlyFields() {
 
 function SemimonthlyFields() {
   const { t } = useTranslation();
+  const values = useWatch();
   return (
     <>
       <TwoColumnGrid minColumnWidth={SELECT_WIDTH}>
@@ -63,6 +66,7 @@ function SemimonthlyFields() {
         />
         <DayOfMonthField name="semiPay2" label={t('paySchedule.semiPay2')} />
       </TwoColumnGrid>
+      <SecondaryText>{formatPaySchedule(values, t)}</SecondaryText>
     </>
   );
 }

@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getMonth } from '../../domain/date';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -11,7 +10,7 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { exitMultiSelect, useCalendarStore } from '../../stores/calendarStore';
 import { DayCard } from './DayCard';
 import { MonthCard } from './MonthCard';
-import { QuickAddChips } from './QuickAddChips';
+import { PinnedFooter } from './PinnedFooter';
 import { TemplatePickerCard } from './TemplatePickerCard';
 import { useCalendarHeader } from './useCalendarHeader';
 
@@ -28,31 +27,30 @@ export function CalendarScreen() {
   const hasFocusedMonth = monthQuery.isSuccess && !monthQuery.isPlaceholderData;
   if (hasFocusedMonth && displayedDate !== focusedDate) setDisplayedDate(focusedDate);
 
-  // The grid fills a short screen, so the templates are pinned under it.
+  const day = monthQuery.data?.days.find(({ date }) => date === displayedDate);
+
   const pinsTemplates = useIsShortScreen();
-  const footer = (
-    <ScreenFooter>
-      <QuickAddChips dates={selectedDates ?? [focusedDate]} />
-    </ScreenFooter>
+  const scrollViewRef = useRef(null);
+  const footer = day && (
+    <PinnedFooter
+      day={day}
+      selectedDates={selectedDates}
+      onShowDay={() => scrollViewRef.current.scrollToEnd()}
+    />
   );
 
   return (
     <Screen hasAdSlot {...headerProps} footer={pinsTemplates && footer}>
       <QueryContent query={monthQuery}>
         {(calendarMonth) => (
-          <ScreenScrollView hasBottomClearance>
+          <ScreenScrollView ref={scrollViewRef} hasBottomClearance>
             <MonthCard
               calendarMonth={calendarMonth}
               today={today}
               focusedDate={focusedDate}
               selectedDates={selectedDates}
             />
-            {!selectedDates && (
-              <DayCard
-                day={calendarMonth.days.find(({ date }) => date === displayedDate)}
-                showsQuickAdd={!pinsTemplates}
-              />
-            )}
+            {!selectedDates && <DayCard day={day} showsQuickAdd={!pinsTemplates} />}
             {selectedDates && !pinsTemplates && (
               <TemplatePickerCard selectedDates={selectedDates} />
             )}

@@ -52,7 +52,6 @@ export function TemplatePickerCard({ selectedDates }) {
 
 const styles = StyleSheet.create({
   template: {
-    flexGrow: 1,
     gap: SPACING.sm,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,

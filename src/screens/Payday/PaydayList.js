@@ -33,7 +33,7 @@ export function PaydayList({ payday, payslipEntries }) {
       header={
         <>
           <PaydayHero payday={payday} />
-          <PayslipCard payslipEntries={payslipEntries} />
+          <PayslipCard paymentDate={payday.paymentDate} payslipEntries={payslipEntries} />
         </>
       }
       data={payday.statements.flatMap(toListItems)}

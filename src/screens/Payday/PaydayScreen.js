@@ -32,7 +32,7 @@ export function PaydayScreen({ route }) {
     return (
       <ScreenScrollView>
         {payslipEntries.length > 0 ? (
-          <PayslipCard payslipEntries={payslipEntries} />
+          <PayslipCard paymentDate={paymentDate} payslipEntries={payslipEntries} />
         ) : (
           <EmptyState
             icon="cash-remove"

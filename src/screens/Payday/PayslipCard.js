@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SPACING } from '../../constants/tokens';
-import { formatDateRange } from '../../formatters/date';
+import { formatDateRange, formatMonthDay } from '../../formatters/date';
 import { formatPayslipDifference } from '../../formatters/payslip';
 import { joinDetails } from '../../formatters/text';
 import { formatYen } from '../../formatters/yen';
 
-function getRowProps({ payslip, workplace, estimate, isStored }, t) {
+function getRowProps({ payslip, workplace, estimate, isStored }, paymentDate, t) {
   const isBelowEstimate = payslip.totalAmount < estimate.total;
   const subject = joinDetails(workplace.name, formatDateRange(payslip, t));
   if (!isStored)
@@ -19,6 +19,13 @@ function getRowProps({ payslip, workplace, estimate, isStored }, t) {
       title: t('payslip.add'),
       description: subject,
     };
+  if (payslip.paymentDate !== paymentDate) {
+    return {
+      icon: 'file-document-outline',
+      title: t('payslip.paidOnOtherDate', { date: formatMonthDay(payslip.paymentDate, t) }),
+      description: subject,
+    };
+  }
   return {
     icon: isBelowEstimate ? 'file-document-alert-outline' : 'file-document-check-outline',
     iconColor: isBelowEstimate ? 'tertiary' : 'secondary',
@@ -27,7 +34,7 @@ function getRowProps({ payslip, workplace, estimate, isStored }, t) {
   };
 }
 
-export function PayslipCard({ payslipEntries }) {
+export function PayslipCard({ payslipEntries, paymentDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -37,7 +44,7 @@ export function PayslipCard({ payslipEntries }) {
           key={entry.payslip.id}
           titleVariant="titleSmall"
           onPress={() => navigation.navigate('PayslipEditor', entry)}
-          {...getRowProps(entry, t)}
+          {...getRowProps(entry, paymentDate, t)}
         />
       ))}
     </RowCard>

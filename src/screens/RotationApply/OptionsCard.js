@@ -17,6 +17,7 @@ export function OptionsCard({
   onChange,
 }) {
   const { t } = useTranslation();
+  const overrideWorkplace = workplaces.find(({ id }) => id === options.workplaceId);
   const usesArchivedWorkplace =
     options.workplaceId === null &&
     templateEntries.some(
@@ -32,7 +33,13 @@ export function OptionsCard({
         value={rotation.id}
         onChange={(rotationId) => onChange({ rotationId })}
       />
-      <RotationGrid days={rotation.days} templateEntries={templateEntries} />
+      <RotationGrid
+        days={rotation.days}
+        templateEntries={templateEntries.map(({ template, workplace }) => ({
+          template,
+          workplace: overrideWorkplace ?? workplace,
+        }))}
+      />
       <LengthFields options={options} errorMessage={errorMessage} onChange={onChange} />
       <SelectInput
         label={t('shift.workplace')}
@@ -41,6 +48,7 @@ export function OptionsCard({
           ...filterActiveWorkplaces(workplaces).map(toWorkplaceOption),
         ]}
         value={options.workplaceId}
+        helpText={overrideWorkplace && t('rotationApply.overrideHelp')}
         onChange={(workplaceId) => onChange({ workplaceId })}
       />
       {usesArchivedWorkplace && (

@@ -5,11 +5,7 @@ import { DatedRow } from '../../components/DatedRow';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Tag } from '../../components/Tag';
 import { isAccepted } from '../../domain/shiftPlan';
-import { formatTimeRange } from '../../formatters/time';
-
-function formatTimeRanges(shifts, t) {
-  return shifts.map((shift) => formatTimeRange(shift, t)).join(t('common.listSeparator'));
-}
+import { formatTimeRange, formatTimeRanges } from '../../formatters/time';
 
 function PlannedShift({ template, entry }) {
   const { t } = useTranslation();

@@ -28,7 +28,7 @@ export function ShiftEditorScreen({ route }) {
     return (
       <Screen title={title} leftAction={<BackAction />}>
         {shift ? (
-          <NoWorkplaceState />
+          <NoWorkplaceState hasArchivedWorkplaces={workplaces.length > 0} />
         ) : (
           <EmptyState icon="calendar-remove" title={t('shiftEditor.notFound')} />
         )}

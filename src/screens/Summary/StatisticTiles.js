@@ -57,6 +57,6 @@ export function StatisticTiles({ totals }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: 10, paddingRight: SPACING.xs },
+  tile: { paddingVertical: 10, paddingRight: SPACING.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

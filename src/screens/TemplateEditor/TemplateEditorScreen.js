@@ -24,7 +24,7 @@ export function TemplateEditorScreen({ route }) {
   if (!template.workplaceId) {
     return (
       <Screen title={title} leftAction={<BackAction />}>
-        <NoWorkplaceState />
+        <NoWorkplaceState hasArchivedWorkplaces={workplaces.length > 0} />
       </Screen>
     );
   }

@@ -17,7 +17,8 @@ import {
 } from '../../components/shiftForm/presetFormValues';
 import { templateSchema } from '../../domain/schemas/template';
 import { isOvernight } from '../../domain/shiftTime';
-import { formatTemplateDeletion } from '../../formatters/rotation';
+import { formatRotationChanges } from '../../formatters/rotation';
+import { joinSentences } from '../../formatters/text';
 import { useDeleteTemplate, useSaveTemplate } from '../../hooks/useTemplates';
 import { NameCard } from './NameCard';
 
@@ -45,7 +46,13 @@ export function TemplateForm({ title, initialTemplate, rotations, isStored, work
     <DeleteAction
       label={t('template.delete')}
       title={t('common.deleteTitle', { name: initialTemplate.name })}
-      message={formatTemplateDeletion(initialTemplate.id, rotations, t)}
+      message={joinSentences(
+        [
+          t('template.deleteKeepsShifts'),
+          ...formatRotationChanges([initialTemplate.id], rotations, t),
+        ],
+        t,
+      )}
       onConfirm={() => deleteMutation.mutate(initialTemplate.id)}
     />
   );

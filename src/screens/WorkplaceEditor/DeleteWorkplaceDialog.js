@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { AppDialog } from '../../components/AppDialog';
+import { formatRotationChanges } from '../../formatters/rotation';
 import { joinSentences } from '../../formatters/text';
 
-function formatUsage({ shiftCount, templateCount, payslipCount }, t) {
-  return Object.entries({ shifts: shiftCount, templates: templateCount, payslips: payslipCount })
+function formatUsage({ shiftCount, templateIds, payslipCount }, t) {
+  return Object.entries({
+    shifts: shiftCount,
+    templates: templateIds.length,
+    payslips: payslipCount,
+  })
     .filter(([, count]) => count > 0)
     .map(([collection, count]) => t(`records.counts.${collection}`, { count }))
     .join(t('common.listSeparator'));
@@ -15,6 +20,7 @@ export function DeleteWorkplaceDialog({ workplace, usage, onArchive, onConfirm, 
   const offersArchive = usageText !== '' && !workplace.archived;
   const sentences = [
     usageText && t('workplaceEditor.deleteRecords', { records: usageText }),
+    ...formatRotationChanges(usage.templateIds, usage.rotations, t),
     t('common.irreversible'),
     offersArchive && t('workplaceEditor.archiveInstead'),
   ];

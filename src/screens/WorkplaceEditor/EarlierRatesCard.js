@@ -44,6 +44,7 @@ export function EarlierRatesCard({ workplace, onSave }) {
           message={t('rate.cancelLatestMessage', {
             rate: formatRate(workplace.rateHistory.at(-1), t),
           })}
+          confirmLabel={t('rate.cancelLatestConfirm')}
           workplace={removeLatestRate(workplace)}
           onConfirm={onSave}
           onClose={() => setIsCancelling(false)}

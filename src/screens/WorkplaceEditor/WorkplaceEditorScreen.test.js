@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildPayslip, buildShift, buildTemplate, buildWorkplace } from '../../../test/builders';
+import {
+  buildPayslip,
+  buildRotation,
+  buildShift,
+  buildTemplate,
+  buildWorkplace,
+} from '../../../test/builders';
 import {
   fillField,
   getButton,
@@ -162,6 +168,18 @@ describe('deleting', () => {
     await pressButton('Delete workplace');
 
     expect(screen.getByText(/also deletes 1 shift, 1 template, 1 payslip/)).toBeOnTheScreen();
+  });
+
+  it('names a rotation that is deleted with it', async () => {
+    const template = buildTemplate();
+    await openEditor({
+      templates: [template],
+      rotations: [buildRotation({ days: [template.id] })],
+    });
+
+    await pressButton('Delete workplace');
+
+    expect(screen.getByText(/“Ward rotation” has no other working day/)).toBeOnTheScreen();
   });
 
   it('leaves the empty state after the last workplace', async () => {
