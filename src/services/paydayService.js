@@ -51,10 +51,10 @@ export async function readPaymentDatesWithShifts(connection, workplace, { today,
 }
 
 /**
- * Reads `nextPayday`, the earliest payday on or after `today` with or without shifts, and
- * `followingPayday`, the first later payday that has shifts. Either can be null.
+ * Reads `nextDate`, the earliest payday on or after `today` with or without shifts, and
+ * `followingDate`, the first later payday that has shifts. Either can be undefined.
  */
-export async function readUpcomingPaydays(connection, workplaces, today) {
+export async function readUpcomingPaymentDates(connection, workplaces, today) {
   const recurringDates = workplaces
     .filter(hasRecurringPayday)
     .map((workplace) => listUpcomingPeriods(workplace, today, 1)[0].paymentDate);
@@ -66,9 +66,22 @@ export async function readUpcomingPaydays(connection, workplaces, today) {
   }
 
   const [nextDate] = [...recurringDates, ...datesWithShifts].sort();
-  const followingDate = datesWithShifts.sort().find((paymentDate) => paymentDate > nextDate);
+  return {
+    nextDate,
+    followingDate: datesWithShifts.sort().find((paymentDate) => paymentDate > nextDate),
+  };
+}
+
+/** Reads the paydays on the dates of `readUpcomingPaymentDates`. Either can be null. */
+export async function readUpcomingPaydays(connection, workplaces, today) {
+  const { nextDate, followingDate } = await readUpcomingPaymentDates(connection, workplaces, today);
   return {
     nextPayday: await readPayday(connection, workplaces, nextDate),
     followingPayday: await readPayday(connection, workplaces, followingDate),
   };
+}
+
+export async function readNextWorkplacePayday(connection, workplace, today) {
+  const { nextDate } = await readUpcomingPaymentDates(connection, [workplace], today);
+  return readPayday(connection, [workplace], nextDate);
 }

@@ -8,7 +8,7 @@ import { getMonth, getMonthRange, offsetDate } from '../domain/date';
 import { buildStatement, listStatementShifts } from '../domain/paydays';
 import { getPayPeriod } from '../domain/payPeriod';
 import { priceShifts, sumShiftPay } from '../domain/payTotals';
-import { readPaydays, readUpcomingPaydays } from './paydayService';
+import { readNextWorkplacePayday, readPaydays, readUpcomingPaymentDates } from './paydayService';
 
 function getAdjacentDates({ startDate, endDate }) {
   return { previousDate: offsetDate(startDate, -1), nextDate: offsetDate(endDate, 1) };
@@ -25,7 +25,7 @@ async function readCalendarMonth(connection, workplaces, { workplaceId, cursorDa
 
 /** Returns a date in the period that is paid next, or else in the workplace's last period with shifts. */
 async function readInitialPeriodDate(connection, workplace, today) {
-  const { nextPayday } = await readUpcomingPaydays(connection, [workplace], today);
+  const nextPayday = await readNextWorkplacePayday(connection, workplace, today);
   if (nextPayday) return nextPayday.statements[0].period.startDate;
   return (await findLatestShift(connection, workplace.id))?.date ?? today;
 }
@@ -57,7 +57,7 @@ async function readPaymentMonth(connection, workplaces, { cursorDate, paidFromDa
   const date =
     cursorDate ??
     paidFromDate ??
-    (await readUpcomingPaydays(connection, workplaces, today)).nextPayday?.paymentDate;
+    (await readUpcomingPaymentDates(connection, workplaces, today)).nextDate;
   const range = getMonthRange(getMonth(date ?? today));
   const statements = (await readPaydays(connection, workplaces, range)).flatMap(
     (payday) => payday.statements,

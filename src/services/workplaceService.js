@@ -21,7 +21,7 @@ import { calculateShiftPay } from '../domain/shiftPay';
 import { toWallClock } from '../domain/time';
 import { createWorkplaceDraft } from '../domain/workplace';
 import { requestCalendarSync } from './deviceCalendarService';
-import { readUpcomingPaydays } from './paydayService';
+import { readNextWorkplacePayday } from './paydayService';
 import { runShiftTransaction } from './shiftChangeService';
 import { runWrite } from './writeService';
 
@@ -40,7 +40,7 @@ export function loadWorkplaceOverviews({ database }, { today }) {
   return database.runQuery(async (connection) => {
     const overviews = [];
     for (const workplace of await listWorkplaces(connection)) {
-      const { nextPayday } = await readUpcomingPaydays(connection, [workplace], today);
+      const nextPayday = await readNextWorkplacePayday(connection, workplace, today);
       overviews.push({ workplace, nextPayday });
     }
     return overviews;
