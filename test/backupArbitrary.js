@@ -27,16 +27,14 @@ export const recordsArbitrary = fc.record({
     .map(([workplace, earlierRate, date, name]) => [
       startRateOn({ ...workplace, name }, earlierRate, date),
     ]),
-  templates: fc
-    .tuple(createShiftArbitrary(), textArbitrary)
-    .map(([shift, name]) => [
-      buildTemplate({
-        ...pickFields(shift, SHIFT_PRESET_FIELDS),
-        id: TEMPLATE_ID,
-        name,
-        calendarLabel: [...name][0],
-      }),
-    ]),
+  templates: fc.tuple(createShiftArbitrary(), textArbitrary).map(([shift, name]) => [
+    buildTemplate({
+      ...pickFields(shift, SHIFT_PRESET_FIELDS),
+      id: TEMPLATE_ID,
+      name,
+      calendarLabel: [...name][0],
+    }),
+  ]),
   shifts: fc
     .array(createShiftArbitrary({ note: textArbitrary, templateId: templateIdArbitrary }))
     .map(removeConflicts),
@@ -45,17 +43,15 @@ export const recordsArbitrary = fc.record({
       .tuple(textArbitrary, fc.array(templateIdArbitrary))
       .map(([name, days]) => buildRotation({ name, days: [...days, TEMPLATE_ID] })),
   ),
-  payslips: fc
-    .array(incomeArbitrary)
-    .map((amounts) =>
-      amounts.map((totalAmount, index) =>
-        buildPayslip({
-          ...getMonthRange(`${2010 + index}-03`),
-          totalAmount,
-          transportAmount: totalAmount % 1000,
-        }),
-      ),
+  payslips: fc.array(incomeArbitrary).map((amounts) =>
+    amounts.map((totalAmount, index) =>
+      buildPayslip({
+        ...getMonthRange(`${2010 + index}-03`),
+        totalAmount,
+        transportAmount: totalAmount % 1000,
+      }),
     ),
+  ),
   settings: fc.record({
     shiftLeadMin: fc.constantFrom(0, 30, 60, 120, 1440),
     paydayReminder: fc.boolean(),
