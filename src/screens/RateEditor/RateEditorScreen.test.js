@@ -130,7 +130,7 @@ describe('an earlier rate', () => {
     const { connection } = await openWorkplace(raisedWorkplace);
 
     await pressButton('Remove the Oct 1 change');
-    await pressButton('Change');
+    await pressButton('Remove change');
 
     expect(await listWorkplaces(connection)).toEqual([initialWorkplace]);
   });
