@@ -21,7 +21,7 @@ function pickFile() {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const [file] = input.files;
-      resolve({ byteCount: file.size, readText: () => file.text() });
+      resolve({ byteCount: file.size, readText: () => file.text(), deleteCopy() {} });
     });
     input.click();
   });

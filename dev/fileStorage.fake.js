@@ -16,7 +16,8 @@ export function createFakeFileStorage() {
     saveToDirectory: storeFile,
     async pickFile() {
       const text = this.pickedText;
-      return text === null ? null : { byteCount: text.length, readText: async () => text };
+      if (text === null) return null;
+      return { byteCount: text.length, readText: async () => text, deleteCopy() {} };
     },
   };
 }

@@ -29,7 +29,7 @@ export async function pickRestoreCandidate({ database, fileStorage }) {
     if (file.byteCount > MAX_BACKUP_BYTES) throw new DomainError('backupTooLarge');
     return await createCandidate(database, await file.readText());
   } finally {
-    file.deleteCopy?.();
+    file.deleteCopy();
   }
 }
 

@@ -136,13 +136,23 @@ it('keeps the old data after a failure at any statement', async () => {
 });
 
 it('refuses a file over 50 MB without reading it', async () => {
-  const readText = jest.fn();
+  const file = { byteCount: 50_000_001, readText: jest.fn(), deleteCopy() {} };
   const context = await createTestContext({
-    adapters: { fileStorage: { pickFile: async () => ({ byteCount: 50_000_001, readText }) } },
+    adapters: { fileStorage: { pickFile: async () => file } },
   });
 
   await expect(pickRestoreCandidate(context)).rejects.toMatchObject({ code: 'backupTooLarge' });
-  expect(readText).not.toHaveBeenCalled();
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+it('deletes the cached copy of a picked file that it rejects', async () => {
+  const file = { byteCount: 1, readText: async () => '{', deleteCopy: jest.fn() };
+  const context = await createTestContext({
+    adapters: { fileStorage: { pickFile: async () => file } },
+  });
+
+  await expect(pickRestoreCandidate(context)).rejects.toThrow();
+  expect(file.deleteCopy).toHaveBeenCalledTimes(1);
 });
 
 it('keeps this device’s purchase through a restore', async () => {
