@@ -18,7 +18,10 @@ export class AppDriver {
     await this.page.getByRole('heading').first().waitFor({ timeout: 60_000 });
   }
 
-  /** Returns the first control whose name is, or else starts with, `name`; in the dialog if one is open. */
+  /**
+   * Returns the first control whose name is, or else starts with, `name`; in the dialog if one is
+   * open.
+   */
   async findControl(name, role = 'button') {
     const dialog = this.page.getByRole('dialog');
     const scope = (await dialog.count()) > 0 ? dialog.last() : this.page;

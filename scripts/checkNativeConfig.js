@@ -1,4 +1,5 @@
-// Generates the native projects in a temporary directory, which needs no native SDK, and checks them.
+// Generates the native projects in a temporary directory, which needs no native SDK, and checks
+// them.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');

@@ -3,7 +3,9 @@
 import publishedCases from './fixtures/published.json';
 import ruleCases from './fixtures/rules.json';
 
-/** Returns the cases of `groupName` (`shiftPay` or `payPeriod`) with their file's defaults applied. */
+/**
+ * Returns the cases of `groupName` (`shiftPay` or `payPeriod`) with their file's defaults applied.
+ */
 export function listCases(groupName) {
   return [ruleCases, publishedCases].flatMap((caseFile) =>
     caseFile[groupName].map((testCase) => ({

@@ -1,6 +1,9 @@
 import { Database } from 'node-sqlite3-wasm';
 
-/** Opens SQLite, in memory without `filePath`, behind the subset of expo-sqlite's API that the app calls. */
+/**
+ * Opens SQLite, in memory without `filePath`, behind the subset of expo-sqlite's API that the app
+ * calls.
+ */
 export function openTestConnection(filePath) {
   const sqlite = new Database(filePath);
   // expo-sqlite's default, so that a missing pragma in the app fails a test.

@@ -33,7 +33,10 @@ export async function findCalendarId(storedCalendarId) {
   return calendar?.id ?? null;
 }
 
-/** Resolves to null when the source refuses the calendar, or hides it as iCloud does with local ones. */
+/**
+ * Resolves to null when the source refuses the calendar, or hides it as iCloud does with local
+ * ones.
+ */
 async function createIosCalendar(sourceId) {
   const calendarId = await Calendar.createCalendarAsync({
     ...COMMON_DETAILS,
@@ -47,7 +50,10 @@ async function createIosCalendar(sourceId) {
   return null;
 }
 
-/** Resolves to the calendar's id, or null when only a syncing one is possible and that is not allowed. */
+/**
+ * Resolves to the calendar's id, or null when only a syncing one is possible and that is not
+ * allowed.
+ */
 export async function createCalendar({ allowsAccountCalendar }) {
   if (Platform.OS === 'android')
     return Calendar.createCalendarAsync({ ...COMMON_DETAILS, ...ANDROID_DETAILS });

@@ -32,7 +32,10 @@ async function findEvent(calendarId, eventId) {
   }
 }
 
-/** Updates the event, or creates it when `eventId` is null or not in the calendar. Resolves to its id. */
+/**
+ * Updates the event, or creates it when `eventId` is null or not in the calendar. Resolves to its
+ * id.
+ */
 async function saveEvent(calendarId, eventId, event) {
   const [{ timeZone }] = getLocaleCalendars();
   const details = { ...event, notes: `${event.notes}\n${NOTES_SIGNATURE}`.trim(), timeZone };

@@ -16,7 +16,8 @@ function getFileType(fileName) {
   return FILE_TYPES[fileName.split('.').at(-1)];
 }
 
-// A shared file stays until the next share, because the receiving app can read it after the sheet closes.
+// A shared file stays until the next share, because the receiving app can read it after the sheet
+// closes.
 function prepareSharedFile(fileName) {
   const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();

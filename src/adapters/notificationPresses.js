@@ -12,7 +12,8 @@ export function registerPressHandlers() {
   let undeliveredTarget = null;
   let lastPress = null;
 
-  // Android can report the press that launched the app both as an event and as the initial notification.
+  // Android can report the press that launched the app both as an event and as the initial
+  // notification.
   function handlePress({ id, data }) {
     if (lastPress?.id === id && Date.now() - lastPress.timestamp < DUPLICATE_TIMEOUT_MS) return;
     lastPress = { id, timestamp: Date.now() };

@@ -77,7 +77,10 @@ async function cancelObsoleteTriggers(isCurrent) {
   if (obsoleteIds.length > 0) await notifee.cancelTriggerNotifications(obsoleteIds);
 }
 
-/** Replaces the pending set with `items`. Resolves to `ok`, `denied`, or `error` when an item failed. */
+/**
+ * Replaces the pending set with `items`. Resolves to `ok`, `denied`, or `error` when an item
+ * failed.
+ */
 async function scheduleItems(items) {
   const itemsById = indexById(items);
   if ((await getPermissionStatus()) !== 'granted') {

@@ -15,7 +15,8 @@ export function AppDialog({ title, message, actions = [], dismissLabel, onDismis
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  // On iOS, a percentage would be relative to Paper's outer view, which has the dialog's own height.
+  // On iOS, a percentage would be relative to Paper's outer view, which has the dialog's own
+  // height.
   const maxHeight = useWindowDimensions().height - top - bottom - 2 * SPACING.xl;
   useOpenDialog(onDismiss);
 

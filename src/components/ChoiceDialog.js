@@ -1,7 +1,10 @@
 import { AppDialog } from './AppDialog';
 import { OptionRow } from './OptionRow';
 
-/** A radio list that closes on selection. An option is `{ value, label, description?, color?, disabled? }`. */
+/**
+ * A radio list that closes on selection. An option is
+ * `{ value, label, description?, color?, disabled? }`.
+ */
 export function ChoiceDialog({ title, options, value, actions, onChange, onDismiss }) {
   function selectValue(selectedValue) {
     onDismiss();

@@ -8,7 +8,9 @@ import { layoutStyles } from './layoutStyles';
 const COMPACT_ILLUSTRATION_SIZE = 64;
 const MAX_ILLUSTRATION_SIZE = 168;
 
-/** `action` holds the `AppButton` props of the main button. `isCompact` sizes the state for a card. */
+/**
+ * `action` holds the `AppButton` props of the main button. `isCompact` sizes the state for a card.
+ */
 export function EmptyState({
   icon,
   hasBadges,

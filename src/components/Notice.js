@@ -12,7 +12,9 @@ const TONE_ICONS = {
   primary: 'information-outline',
 };
 
-/** An inline error (`error`), warning (`tertiary`) or hint (`primary`), with an optional `action`. */
+/**
+ * An inline error (`error`), warning (`tertiary`) or hint (`primary`), with an optional `action`.
+ */
 export function Notice({ tone, message, action }) {
   const { colors } = useTheme();
   useAnnouncement(tone !== 'primary' && message);

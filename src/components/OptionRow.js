@@ -11,7 +11,9 @@ const ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
 };
 
-/** A labelled control whose `role` is `radio` or `checkbox`. `color` adds a dot before the label. */
+/**
+ * A labelled control whose `role` is `radio` or `checkbox`. `color` adds a dot before the label.
+ */
 export function OptionRow({
   role,
   label,

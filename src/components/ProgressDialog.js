@@ -4,7 +4,9 @@ import { ProgressBar } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens';
 import { AppDialog } from './AppDialog';
 
-/** Blocks the screen during long work. Without `progress`, from 0 to 1, the bar is indeterminate. */
+/**
+ * Blocks the screen during long work. Without `progress`, from 0 to 1, the bar is indeterminate.
+ */
 export function ProgressDialog({ title, message, progress, onStop }) {
   const { t } = useTranslation();
   return (

@@ -4,7 +4,10 @@ import { FadeInView } from './FadeInView';
 import { FLOATING_ACTION_CLEARANCE } from './FloatingAction';
 import { layoutStyles } from './layoutStyles';
 
-/** A scrolling column of cards. `hasBottomClearance` lets the last card scroll above a floating button or snackbar. */
+/**
+ * A scrolling column of cards. `hasBottomClearance` lets the last card scroll above a floating
+ * button or snackbar.
+ */
 export function ScreenScrollView({ ref, hasBottomClearance = false, children }) {
   return (
     <ScrollView ref={ref} contentContainerStyle={styles.container}>

@@ -8,7 +8,9 @@ import { Touchable } from './Touchable';
 // With less window width per option at the text scale, words would break, so the options stack.
 const MIN_SEGMENT_WIDTH = 88;
 
-/** Selects one of `options`, each `{ value, label }`. Labels wrap; Paper's segments truncate them. */
+/**
+ * Selects one of `options`, each `{ value, label }`. Labels wrap; Paper's segments truncate them.
+ */
 export function SegmentedControl({ options, value, onChange }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();

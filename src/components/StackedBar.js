@@ -4,7 +4,10 @@ import { PAY_PART_COLORS } from '../constants/colors';
 import { RADIUS } from '../constants/tokens';
 import { PAY_PARTS } from '../domain/payTotals';
 
-/** A decorative horizontal bar. A segment is `{ amount, color, opacity? }`, with a theme colour name. */
+/**
+ * A decorative horizontal bar. A segment is `{ amount, color, opacity? }`, with a theme colour
+ * name.
+ */
 export function StackedBar({ segments }) {
   const { colors } = useTheme();
   return (

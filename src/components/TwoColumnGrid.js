@@ -5,7 +5,10 @@ import { SPACING } from '../constants/tokens';
 // The screen margin and the card padding, on both sides.
 const HORIZONTAL_INSETS = 4 * SPACING.lg;
 
-/** Lays out children in two columns, or in one when a column would be under `minColumnWidth` at the text scale. */
+/**
+ * Lays out children in two columns, or in one when a column would be under `minColumnWidth` at the
+ * text scale.
+ */
 export function TwoColumnGrid({
   minColumnWidth = 120,
   columnGap = SPACING.md,

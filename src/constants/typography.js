@@ -11,7 +11,10 @@ function createTextStyle(weight, fontSize, lineHeight) {
   };
 }
 
-/** Paper's type scale. `display…`, `headline…`, `title…` and `label…` are bold; the rest are regular. */
+/**
+ * Paper's type scale. `display…`, `headline…`, `title…` and `label…` are bold; the rest are
+ * regular.
+ */
 export const TEXT_VARIANTS = {
   default: { fontFamily: FONT_FAMILY.regular, fontWeight: 'normal', letterSpacing: 0 },
   displayLarge: createTextStyle('bold', 40, 50),

@@ -38,7 +38,9 @@ export async function replaceAllRecords(connection, backup) {
   await updateSettings(connection, backup.settings);
 }
 
-/** Stores the data that a restore replaces: the text of a backup file and its calendar event links. */
+/**
+ * Stores the data that a restore replaces: the text of a backup file and its calendar event links.
+ */
 export function saveRestoreSnapshot(connection, { backupText, eventLinks }) {
   const row = { id: 1, backupText, eventLinks: JSON.stringify(eventLinks) };
   return upsertRows(connection, 'restore_snapshot', Object.keys(row), [row]);

@@ -5,7 +5,10 @@ export function upsertPayslips(connection, payslips) {
   return upsertRows(connection, 'payslips', PAYSLIP_FIELDS, payslips);
 }
 
-/** Returns, in chronological order, the payslips paid in `paymentRange` or overlapping the nullable `workRange`. */
+/**
+ * Returns, in chronological order, the payslips paid in `paymentRange` or overlapping the nullable
+ * `workRange`.
+ */
 export function listRelatedPayslips(connection, { paymentRange, workRange }) {
   // The `workplaceId` term is always true; it lets SQLite use the payslips_by_workplace index.
   return connection.getAllAsync(

@@ -17,7 +17,10 @@ async function selectShifts(connection, clauses, parameters) {
   return rows.map(toShift);
 }
 
-/** Returns the shifts that start in the range, at the optional `workplaceId`, in chronological order. */
+/**
+ * Returns the shifts that start in the range, at the optional `workplaceId`, in chronological
+ * order.
+ */
 export function listShiftsInRange(connection, { startDate, endDate }, workplaceId = null) {
   return selectShifts(connection, `${IN_RANGE} ORDER BY date, start`, [
     startDate,
@@ -145,7 +148,10 @@ export function listShiftsWithWageOverride(connection, workplaceId) {
   ]);
 }
 
-/** Stores each `{ id, calendarEventId }` of `eventLinks`, and returns how many of those shifts exist. */
+/**
+ * Stores each `{ id, calendarEventId }` of `eventLinks`, and returns how many of those shifts
+ * exist.
+ */
 export async function updateCalendarEventIds(connection, eventLinks) {
   const { changes } = await connection.runAsync(
     `UPDATE shifts SET calendarEventId = link.value ->> 'calendarEventId'

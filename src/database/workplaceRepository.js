@@ -26,7 +26,9 @@ export function upsertWorkplaces(connection, workplaces) {
   return upsertRows(connection, 'workplaces', WORKPLACE_FIELDS, workplaces.map(toRow));
 }
 
-/** Counts a workplace's dependent records. A future shift starts after `now`, a `{ date, time }`. */
+/**
+ * Counts a workplace's dependent records. A future shift starts after `now`, a `{ date, time }`.
+ */
 export function getWorkplaceUsage(connection, workplaceId, now) {
   return connection.getFirstAsync(
     `SELECT

@@ -1,4 +1,5 @@
-// A payment is what one workplace pays on one date: `{ paymentDate, workplaceId, amount, isPayslip? }`.
+// A payment is what one workplace pays on one date:
+// `{ paymentDate, workplaceId, amount, isPayslip? }`.
 import { getMonth, isDateInRange, getYearRange, padTwoDigits } from './date';
 import { listPeriodsPaidInRange } from './paySchedule';
 import { isShiftInPayslip } from './payslips';
@@ -12,7 +13,9 @@ function sumAmounts(payments) {
   return payments.reduce((sum, { amount }) => sum + amount, 0);
 }
 
-/** A payslip counts on its own payment date and replaces the estimate of the shifts that it covers. */
+/**
+ * A payslip counts on its own payment date and replaces the estimate of the shifts that it covers.
+ */
 function listPayments({ year, statements, payslips, includesTransport }) {
   function createPayment(paymentDate, workplaceId, total, transport) {
     return { paymentDate, workplaceId, amount: includesTransport ? total : total - transport };
@@ -37,7 +40,9 @@ function listPayments({ year, statements, payslips, includesTransport }) {
   return [...estimatedPayments, ...actualPayments];
 }
 
-/** `paydays` lists the month's payment dates; `segments` splits its amount by workplace and status. */
+/**
+ * `paydays` lists the month's payment dates; `segments` splits its amount by workplace and status.
+ */
 function buildMonth(month, payments, workplaces, today) {
   const paymentDates = [...new Set(payments.map(({ paymentDate }) => paymentDate))].sort();
   const paydays = paymentDates.map((paymentDate) => {

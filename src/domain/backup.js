@@ -14,7 +14,8 @@ function omitDeviceSettings({ adsRemoved, lastBackupAt, ...portableSettings }) {
   return portableSettings;
 }
 
-// Records are parsed one at a time: zod would otherwise collect every issue of a large invalid file.
+// Records are parsed one at a time: zod would otherwise collect every issue of a large invalid
+// file.
 const collectionSchema = z.custom(Array.isArray);
 const envelopeSchema = z.object({
   schemaVersion: z.literal(BACKUP_SCHEMA_VERSION),

@@ -9,7 +9,10 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
-/** Returns a copy of `items` in ascending key order. `getKey` runs once per item; the sort is stable. */
+/**
+ * Returns a copy of `items` in ascending key order. `getKey` runs once per item; the sort is
+ * stable.
+ */
 export function sortBy(items, getKey) {
   return items
     .map((item) => ({ item, key: getKey(item) }))

@@ -40,7 +40,10 @@ export function toDateString(dateObject) {
   return `${dateObject.getFullYear()}-${month}-${padTwoDigits(dateObject.getDate())}`;
 }
 
-/** Returns the number of days since 1970-01-01 without constructing a `Date`, which is slow in Hermes. */
+/**
+ * Returns the number of days since 1970-01-01 without constructing a `Date`, which is slow in
+ * Hermes.
+ */
 export function toEpochDay(date) {
   const { year, month, day } = splitDate(date);
   return Date.UTC(year, month - 1, day) / MILLISECONDS_PER_DAY;
@@ -77,7 +80,10 @@ export function offsetMonth(month, monthCount) {
   return getMonth(toDateString(addMonths(toDateObject(`${month}-01`), monthCount)));
 }
 
-/** Returns the date of `day` in `month`. END_OF_MONTH and a day past the month's end give its last day. */
+/**
+ * Returns the date of `day` in `month`. END_OF_MONTH and a day past the month's end give its last
+ * day.
+ */
 export function getClampedDate(month, day) {
   const lastDay = getDaysInMonth(toDateObject(`${month}-01`));
   const clampedDay = day === END_OF_MONTH ? lastDay : Math.min(day, lastDay);

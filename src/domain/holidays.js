@@ -20,7 +20,9 @@ export function isBankHoliday(date) {
   );
 }
 
-/** Returns the first business day reached from `date`, inclusive, in steps of `dayStep` (1 or -1). */
+/**
+ * Returns the first business day reached from `date`, inclusive, in steps of `dayStep` (1 or -1).
+ */
 export function findBusinessDay(date, dayStep) {
   let candidateDate = date;
   while (isBankHoliday(candidateDate)) candidateDate = offsetDate(candidateDate, dayStep);

@@ -5,7 +5,7 @@ import { toTimeString } from './time';
 
 /**
  * Returns the assumptions that affect the amount of a priced shift; the others are null.
- * - `breakRange`: the `{ start, end }` of the break, when it is set or the shift is partly at night.
+ * - `breakRange`: the `{ start, end }` of the break, when it is set or the shift has night time.
  * - `overtimeThresholdMin`: when the shift has overtime or overrides the threshold.
  */
 export function getPayAssumptions({ shift, workplace, pay }) {

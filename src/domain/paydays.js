@@ -1,4 +1,5 @@
-// A statement is one pay period of one workplace: `{ key, workplace, period, pricedShifts, totals }`.
+// A statement is one pay period of one workplace:
+// `{ key, workplace, period, pricedShifts, totals }`.
 // A payday is every statement paid on one date: `{ paymentDate, statements, totals }`.
 import { deduplicateById, groupBy, sortBy } from './collections';
 import { getBoundingRange, isDateInRange } from './date';
@@ -36,7 +37,9 @@ export function listPayingWorkplaces(payday) {
   return deduplicateById(listStatementsWithShifts([payday]).map(({ workplace }) => workplace));
 }
 
-/** Returns the range that covers the `period` of each of `statements`, or null when there is none. */
+/**
+ * Returns the range that covers the `period` of each of `statements`, or null when there is none.
+ */
 export function getWorkRange(statements) {
   if (statements.length === 0) return null;
   return getBoundingRange(statements.flatMap(({ period }) => [period.startDate, period.endDate]));

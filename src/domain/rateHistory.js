@@ -17,7 +17,10 @@ export function isValidRateStartDate(workplace, startDate) {
   return isEnterableDate(startDate) && startDate > getLatestRateStartDate(workplace);
 }
 
-/** Returns the valid starts of three pay periods around today, or around the latest rate's later start. */
+/**
+ * Returns the valid starts of three pay periods around today, or around the latest rate's later
+ * start.
+ */
 export function listSuggestedRateStartDates(workplace, today) {
   const latestStartDate = getLatestRateStartDate(workplace);
   const period = getPayPeriod(workplace, latestStartDate > today ? latestStartDate : today);
@@ -30,7 +33,9 @@ export function listSuggestedRateStartDates(workplace, today) {
     .filter((startDate) => isValidRateStartDate(workplace, startDate));
 }
 
-/** Returns `workplace` with its rate starting on `startDate` and `previousRate` applying before it. */
+/**
+ * Returns `workplace` with its rate starting on `startDate` and `previousRate` applying before it.
+ */
 export function startRateOn(workplace, previousRate, startDate) {
   const earlierRate = {
     endDate: offsetDate(startDate, -1),

@@ -1,6 +1,8 @@
 import { MAX_DATE } from './date';
 
-/** Returns the record whose rate fields apply on `date`: a `rateHistory` entry, or the workplace. */
+/**
+ * Returns the record whose rate fields apply on `date`: a `rateHistory` entry, or the workplace.
+ */
 export function getRate(workplace, date) {
   return workplace.rateHistory?.find((rate) => rate.endDate >= date) ?? workplace;
 }
@@ -25,7 +27,9 @@ export function getPremiumPercents(rate) {
   };
 }
 
-/** Returns the terms that price `shift`: the rate on its date with the shift's overrides applied. */
+/**
+ * Returns the terms that price `shift`: the rate on its date with the shift's overrides applied.
+ */
 export function getPayTerms(shift, workplace) {
   const rate = getRate(workplace, shift.date);
   const { nightPercent, overtimePercent, holidayPercent } = getPremiumPercents(rate);
@@ -43,8 +47,8 @@ export function getPayTerms(shift, workplace) {
 }
 
 /**
- * Returns `preset` for use on `date`. A `wageOverride` is per hour or per day, so it is dropped when
- * the wage type differs from that of the preset's own date, or for a template from the latest one.
+ * Returns `preset` for use on `date`. A `wageOverride` is per hour or per day, so it is dropped
+ * when the wage type differs from that of the preset's own date, or for a template from the latest.
  */
 export function adaptPresetToDate(preset, workplaces, date) {
   if (preset.wageOverride === null) return preset;

@@ -6,7 +6,10 @@ import { MINUTES_PER_DAY, toInstant } from './time';
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_REMINDERS = 60;
 
-/** Across a daylight saving change, whole days keep the clock time and shorter offsets the elapsed time. */
+/**
+ * Across a daylight saving change, whole days keep the clock time and shorter offsets the elapsed
+ * time.
+ */
 export function offsetInstant(instant, offsetMin) {
   return offsetMin % MINUTES_PER_DAY === 0
     ? addDays(instant, offsetMin / MINUTES_PER_DAY)

@@ -10,7 +10,9 @@ import {
 
 const MAX_ROTATION_SHIFTS = 366;
 
-/** Returns the most days that the repeating `days` can run without exceeding MAX_ROTATION_SHIFTS. */
+/**
+ * Returns the most days that the repeating `days` can run without exceeding MAX_ROTATION_SHIFTS.
+ */
 function getMaxDayCount(days) {
   const workingIndexes = days.flatMap((templateId, index) => (templateId === null ? [] : [index]));
   const wholeCycleCount = Math.floor(MAX_ROTATION_SHIFTS / workingIndexes.length);

@@ -11,7 +11,9 @@ import {
 // A shift can meet the night windows that open the day before, on and after its start date.
 const NIGHT_WINDOW_OFFSETS_MIN = [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY];
 
-/** Returns the minutes of `interval`, relative to midnight of the start date, in the night window. */
+/**
+ * Returns the minutes of `interval`, relative to midnight of the start date, in the night window.
+ */
 export function countNightMinutes(interval, { nightStart, nightEnd }) {
   const windowStartMin = toMinuteOfDay(nightStart);
   const windowLengthMin = countMinutesUntil(nightStart, nightEnd);

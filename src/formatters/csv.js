@@ -13,7 +13,8 @@ const COLUMNS = [
 ];
 // Without it, Excel decodes the file as Shift_JIS.
 const BYTE_ORDER_MARK = '\uFEFF';
-// Papa Parse's default pattern misses multi-line text and the full-width signs that Japanese Excel evaluates.
+// Papa Parse's default pattern misses multi-line text and the full-width signs that Japanese Excel
+// evaluates.
 const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 
 /** Returns the CSV text of `pricedShifts`, each of which also has a `paymentDate`. */

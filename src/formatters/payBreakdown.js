@@ -20,7 +20,9 @@ function getFactors(part, pay, terms, t) {
   }
 }
 
-/** Returns `{ part, label, formula, amount }` texts for the base pay and each non-zero allowance. */
+/**
+ * Returns `{ part, label, formula, amount }` texts for the base pay and each non-zero allowance.
+ */
 export function formatPayBreakdown({ shift, workplace, pay }, t) {
   const terms = getPayTerms(shift, workplace);
   return listDisplayedPayParts(pay).map((part) => ({

@@ -2,7 +2,9 @@ import { countPlanOutcomes } from '../domain/shiftPlan';
 import { joinDetails } from './text';
 import { formatTimeRange } from './time';
 
-/** `18 shifts added · 1 conflict skipped`. A single skipped shift names the shift that it overlaps. */
+/**
+ * `18 shifts added · 1 conflict skipped`. A single skipped shift names the shift that it overlaps.
+ */
 export function formatPlanOutcome(plan, t) {
   const { addedCount, skippedCount, removedCount, overlapCount } = countPlanOutcomes(plan);
   if (addedCount === 0 && skippedCount === 1) {

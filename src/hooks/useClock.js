@@ -6,7 +6,9 @@ import { getLocalTime } from '../domain/time';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-/** Calls `listener` at each minute boundary and on foreground, since timers pause in the background. */
+/**
+ * Calls `listener` at each minute boundary and on foreground, since timers pause in the background.
+ */
 function subscribeToClock(clock, listener) {
   let timeoutId;
 

@@ -12,7 +12,10 @@ function loadCandidate(serviceContext, source) {
     : loadSnapshotCandidate(serviceContext);
 }
 
-/** The state of `RestoreDialogs`. `candidateMutation.mutate(source)` starts it with `file`, `undo` or `redo`. */
+/**
+ * The state of `RestoreDialogs`. `candidateMutation.mutate(source)` starts it with `file`, `undo`
+ * or `redo`.
+ */
 export function useRestore() {
   const candidateMutation = useExclusiveMutation('transfer', loadCandidate);
   const restoreMutation = useServiceMutation(restoreBackup, {

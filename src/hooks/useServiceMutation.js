@@ -30,7 +30,9 @@ export function useExclusiveMutation(group, runService, callbacks) {
   return { ...mutation, mutate: runMutation };
 }
 
-/** A write whose caller displays `error`. `onSuccess` runs after the visible queries have reloaded. */
+/**
+ * A write whose caller displays `error`. `onSuccess` runs after the visible queries have reloaded.
+ */
 export function useServiceMutation(writeData, { onSuccess, ...otherCallbacks } = {}) {
   const queryClient = useQueryClient();
   return useExclusiveMutation('write', writeData, {

@@ -36,7 +36,9 @@ export function useScreenQuery(queryName, loadData, parameters, queryOptions) {
   });
 }
 
-/** A query for a form's initial values. Each mount loads its own, so two forms never share a new id. */
+/**
+ * A query for a form's initial values. Each mount loads its own, so two forms never share a new id.
+ */
 export function useDraftQuery(queryName, loadData, parameters) {
   return useServiceQuery(`${queryName}/${useId()}`, loadData, parameters, {
     staleTime: 'static',

@@ -83,7 +83,8 @@ async function findOrCreateCalendar(serviceContext, allowsAccountCalendar) {
   const calendarId =
     existingCalendarId ?? (await deviceCalendar.createCalendar({ allowsAccountCalendar }));
   await database.runTransaction(async (connection) => {
-    // After a storage reset Android reuses event ids, so an old id could name another shift's event.
+    // After a storage reset Android reuses event ids, so an old id could name another shift's
+    // event.
     if (!existingCalendarId) await clearCalendarEventIds(connection);
     await updateDeviceState(connection, { calendarId });
   });

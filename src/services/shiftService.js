@@ -24,7 +24,7 @@ async function readDefaultDate(connection, { startDate, endDate }) {
 
 /**
  * Resolves to `{ shift, recentShifts, duplicateId }`.
- * - With `shiftId`: the stored shift, or null when it no longer exists, and the id for a copy of it.
+ * - With `shiftId`: the stored shift, or null when it no longer exists, and the id for a copy.
  * - Otherwise: a new shift with the preset of the last saved one, or of the latest one at
  *   `workplaceId`. It is on `date`, or else on the first free date of `dateRange` or from today.
  */

@@ -23,7 +23,10 @@ async function readCalendarMonth(connection, workplaces, { workplaceId, cursorDa
   return { kind: 'calendarMonth', range, statements: [], pricedShifts, ...getAdjacentDates(range) };
 }
 
-/** Returns a date in the period that is paid next, or else in the workplace's last period with shifts. */
+/**
+ * Returns a date in the period that is paid next, or else in the workplace's last period with
+ * shifts.
+ */
 async function readInitialPeriodDate(connection, workplace, today) {
   const nextPayday = await readNextWorkplacePayday(connection, workplace, today);
   if (nextPayday) return nextPayday.statements[0].period.startDate;

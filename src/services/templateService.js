@@ -5,7 +5,9 @@ import { createDefaultPreset } from '../domain/shift';
 import { attachWorkplaces } from '../domain/template';
 import { runWrite } from './writeService';
 
-/** Resolves to a template entry, `{ template, workplace }`, for each template in the user's order. */
+/**
+ * Resolves to a template entry, `{ template, workplace }`, for each template in the user's order.
+ */
 export function loadTemplateEntries({ database }) {
   return database.runQuery(async (connection) =>
     attachWorkplaces(await listTemplates(connection), await listWorkplaces(connection)),

@@ -87,7 +87,9 @@ export function loadRepricedShiftDates({ database }, workplace) {
   });
 }
 
-/** A `wageOverride` is per hour or per day, so it is cleared where the wage type changes under it. */
+/**
+ * A `wageOverride` is per hour or per day, so it is cleared where the wage type changes under it.
+ */
 async function clearInvalidWageOverrides(connection, storedWorkplace, workplace) {
   function clearOverrides(presets) {
     return presets

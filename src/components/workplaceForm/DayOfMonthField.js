@@ -42,7 +42,9 @@ function DayOption({ day, isSelected, onPress }) {
   );
 }
 
-/** Selects a day from a grid. With `maxDay`, later days and the end of the month are not offered. */
+/**
+ * Selects a day from a grid. With `maxDay`, later days and the end of the month are not offered.
+ */
 export function DayOfMonthField({ name, dependentFields, label, maxDay }) {
   const { t } = useTranslation();
   const { value, onChange, errorMessage, containerRef } = useFormField(name, dependentFields);

@@ -3,7 +3,9 @@ import { joinSentences } from '../../formatters/text';
 import { useRepricedShiftDates } from '../../hooks/useWorkplaces';
 import { AppDialog } from '../AppDialog';
 
-/** States how many shifts the unsaved `workplace` reprices, and then calls `onConfirm(workplace)`. */
+/**
+ * States how many shifts the unsaved `workplace` reprices, and then calls `onConfirm(workplace)`.
+ */
 export function RepricingDialog({ title, message, confirmLabel, workplace, onConfirm, onClose }) {
   const { t } = useTranslation();
   const { data: shiftDates } = useRepricedShiftDates(workplace);

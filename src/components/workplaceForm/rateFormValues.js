@@ -31,7 +31,10 @@ function parsePremiums(values) {
   };
 }
 
-/** The inverse of `toRateFormValues`. A hidden field keeps its initial value, so it cannot block Save. */
+/**
+ * The inverse of `toRateFormValues`. A hidden field keeps its initial value, so it cannot block
+ * Save.
+ */
 export function parseRateFormValues(values, initialRate) {
   return {
     ...values,

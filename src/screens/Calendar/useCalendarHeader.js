@@ -23,7 +23,9 @@ function ToolbarButton({ icon, label, onPress }) {
   );
 }
 
-/** Returns the header props of `Screen` for the normal mode or, with `selectedDates`, multi-select. */
+/**
+ * Returns the header props of `Screen` for the normal mode or, with `selectedDates`, multi-select.
+ */
 export function useCalendarHeader(focusedDate, selectedDates) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -18,7 +18,10 @@ import { useRepricedShiftDates } from '../../hooks/useWorkplaces';
 
 const CORRECTION = 'correction';
 
-/** Asks from when the edited rate of `workplace` replaces `previousRate`; calls `onConfirm(workplace)`. */
+/**
+ * Asks from when the edited rate of `workplace` replaces `previousRate`; calls
+ * `onConfirm(workplace)`.
+ */
 export function RateChangeDialog({ workplace, previousRate, onConfirm, onDismiss }) {
   const { t } = useTranslation();
   const today = useToday();
