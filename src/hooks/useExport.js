@@ -4,7 +4,6 @@ import { postponeBackupReminder, saveBackup, shareBackup } from '../services/bac
 import { exportToCalendar } from '../services/deviceCalendarService';
 import { loadSelectionSize, loadRecentStatements } from '../services/exportSelectionService';
 import { shareCsv, sharePdf } from '../services/exportService';
-import { showSnackbar } from '../stores/snackbarStore';
 import { showWriteSuccess } from './feedback';
 import { useToday } from './useClock';
 import { PERMISSIONS_QUERY_NAME } from './usePermissions';
@@ -12,17 +11,8 @@ import { useActionMutation, useExclusiveMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
 
 // Exports exclude each other, because Android rejects a second share sheet.
-function useExportMutation(runExport, { failureKey = 'export.failed', onSuccess } = {}) {
-  const { t } = useTranslation();
-  const mutation = useExclusiveMutation('transfer', runExport, {
-    onSuccess,
-    onError: (error, input) =>
-      showSnackbar(t(failureKey), {
-        label: t('common.retry'),
-        onPress: () => mutation.mutate(input),
-      }),
-  });
-  return mutation;
+function useExportMutation(runExport, options) {
+  return useExclusiveMutation('transfer', runExport, { failureKey: 'export.failed', ...options });
 }
 
 export function useSelectionSize(selection) {

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { deletePayslip, loadPaydayDetail, savePayslip } from '../services/payslipService';
-import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useScreenQuery } from './useServiceQuery';
 
@@ -9,13 +7,9 @@ export function usePaydayDetail(paymentDate) {
 }
 
 export function useSavePayslip() {
-  const { t } = useTranslation();
-  return useServiceMutation(savePayslip, { onSuccess: () => showWriteSuccess(t('payslip.saved')) });
+  return useServiceMutation(savePayslip, { successKey: 'payslip.saved' });
 }
 
 export function useDeletePayslip() {
-  const { t } = useTranslation();
-  return useActionMutation(deletePayslip, {
-    onSuccess: () => showWriteSuccess(t('payslip.deleted')),
-  });
+  return useActionMutation(deletePayslip, { successKey: 'payslip.deleted' });
 }

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { loadPreferences, saveSettings } from '../services/preferenceService';
-import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useServiceQuery } from './useServiceQuery';
 
@@ -16,8 +14,7 @@ export function usePreferences() {
 }
 
 export function useSaveSettings() {
-  const { t } = useTranslation();
-  return useServiceMutation(saveSettings, { onSuccess: () => showWriteSuccess(t('common.saved')) });
+  return useServiceMutation(saveSettings, { successKey: 'common.saved' });
 }
 
 /** For a control that applies at once, without a form. */

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import {
   deleteRotation,
   loadRotationDraft,
   loadRotations,
   saveRotation,
 } from '../services/rotationService';
-import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useServiceQuery } from './useServiceQuery';
 
@@ -18,15 +16,9 @@ export function useRotationDraft(rotationId) {
 }
 
 export function useSaveRotation() {
-  const { t } = useTranslation();
-  return useServiceMutation(saveRotation, {
-    onSuccess: () => showWriteSuccess(t('rotation.saved')),
-  });
+  return useServiceMutation(saveRotation, { successKey: 'rotation.saved' });
 }
 
 export function useDeleteRotation() {
-  const { t } = useTranslation();
-  return useActionMutation(deleteRotation, {
-    onSuccess: () => showWriteSuccess(t('rotation.deleted')),
-  });
+  return useActionMutation(deleteRotation, { successKey: 'rotation.deleted' });
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { filterActiveEntries } from '../domain/template';
 import {
   deleteTemplate,
@@ -7,7 +6,6 @@ import {
   reorderTemplates,
   saveTemplate,
 } from '../services/templateService';
-import { showWriteSuccess } from './feedback';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useServiceQuery } from './useServiceQuery';
 
@@ -24,10 +22,7 @@ export function useTemplateDraft(parameters) {
 }
 
 export function useSaveTemplate() {
-  const { t } = useTranslation();
-  return useServiceMutation(saveTemplate, {
-    onSuccess: () => showWriteSuccess(t('template.saved')),
-  });
+  return useServiceMutation(saveTemplate, { successKey: 'template.saved' });
 }
 
 export function useReorderTemplates(onSettled) {
@@ -35,8 +30,5 @@ export function useReorderTemplates(onSettled) {
 }
 
 export function useDeleteTemplate() {
-  const { t } = useTranslation();
-  return useActionMutation(deleteTemplate, {
-    onSuccess: () => showWriteSuccess(t('template.deleted')),
-  });
+  return useActionMutation(deleteTemplate, { successKey: 'template.deleted' });
 }

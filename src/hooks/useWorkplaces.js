@@ -7,7 +7,6 @@ import {
   loadWorkplaces,
   saveWorkplace,
 } from '../services/workplaceService';
-import { showWriteSuccess } from './feedback';
 import { useToday } from './useClock';
 import { useActionMutation, useServiceMutation } from './useServiceMutation';
 import { useDraftQuery, useScreenQuery, useServiceQuery } from './useServiceQuery';
@@ -30,10 +29,7 @@ export function useRepricedShiftDates(workplace) {
 }
 
 export function useSaveWorkplace() {
-  const { t } = useTranslation();
-  return useServiceMutation(saveWorkplace, {
-    onSuccess: () => showWriteSuccess(t('workplaceEditor.saved')),
-  });
+  return useServiceMutation(saveWorkplace, { successKey: 'workplaceEditor.saved' });
 }
 
 export function useArchiveWorkplace() {
@@ -45,8 +41,5 @@ export function useArchiveWorkplace() {
 }
 
 export function useDeleteWorkplace() {
-  const { t } = useTranslation();
-  return useActionMutation(deleteWorkplace, {
-    onSuccess: () => showWriteSuccess(t('workplaceEditor.deleted')),
-  });
+  return useActionMutation(deleteWorkplace, { successKey: 'workplaceEditor.deleted' });
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildSampleBackup } from '../../../dev/data/sampleBackup';
+import { injectWriteFailure } from '../../../dev/writeFailure';
 import { buildShift, buildTemplate } from '../../../test/builders';
 import {
   fillField,
@@ -103,6 +104,16 @@ describe('the day list', () => {
     const app = await openCalendar();
 
     await pressButton('Add Day');
+
+    expect(await listStoredShifts(app)).toMatchObject([{ date: '2027-04-06', start: '09:00' }]);
+  });
+
+  it('adds a template’s shift on Retry after a write failure', async () => {
+    const app = await openCalendar();
+    injectWriteFailure(app.connection, jest.fn().mockReturnValueOnce(true));
+
+    await pressButton('Add Day');
+    await pressButton('Retry');
 
     expect(await listStoredShifts(app)).toMatchObject([{ date: '2027-04-06', start: '09:00' }]);
   });

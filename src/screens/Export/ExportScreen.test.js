@@ -84,6 +84,16 @@ it('does not start a running export again', async () => {
   expect(sharePdf).toHaveBeenCalledTimes(1);
 });
 
+it('repeats a failed export on Retry', async () => {
+  const { fileStorage } = await openExport();
+  jest.spyOn(fileStorage, 'shareText').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressButton('Share CSV');
+  await pressButton('Retry');
+
+  expect(fileStorage.files).toMatchObject([{ fileName: 'shimebi-2027-03-01_2027-03-31.csv' }]);
+});
+
 it('explains a refused calendar permission', async () => {
   await openExport({ deviceCalendar: createFakeDeviceCalendar({ permissionAnswer: 'denied' }) });
 
