@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ICON_SIZE, RADIUS, SPACING } from '../constants/tokens';
@@ -12,10 +13,9 @@ const TONE_ICONS = {
   primary: 'information-outline',
 };
 
-/**
- * An inline error (`error`), warning (`tertiary`) or hint (`primary`), with an optional `action`.
- */
-export function Notice({ tone, message, action }) {
+/** An inline error (`error`), warning (`tertiary`) or hint (`primary`). `onRetry` adds Retry. */
+export function Notice({ tone, message, onRetry }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   useAnnouncement(tone !== 'primary' && message);
   return (
@@ -24,7 +24,7 @@ export function Notice({ tone, message, action }) {
       <AppText variant="bodySmall" role="alert" style={styles.message}>
         {message}
       </AppText>
-      {action && <AppButton {...action} style={styles.action} />}
+      {onRetry && <AppButton label={t('common.retry')} onPress={onRetry} style={styles.action} />}
     </View>
   );
 }

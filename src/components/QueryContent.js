@@ -26,10 +26,6 @@ export function QueryFailureNotice({ query }) {
   const { t } = useTranslation();
   if (!query.isError) return null;
   return (
-    <Notice
-      tone="error"
-      message={t('errors.sectionFailed')}
-      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-    />
+    <Notice tone="error" message={t('errors.sectionFailed')} onRetry={() => query.refetch()} />
   );
 }

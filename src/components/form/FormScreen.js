@@ -45,11 +45,7 @@ export function FormScreen({
   const footer = (
     <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       {submitError ? (
-        <Notice
-          tone="error"
-          message={t('errors.saveFailed')}
-          action={{ label: t('common.retry'), onPress: handleSubmitPress }}
-        />
+        <Notice tone="error" message={t('errors.saveFailed')} onRetry={handleSubmitPress} />
       ) : (
         notice
       )}

@@ -64,11 +64,7 @@ export function RemindersCard({ settings, permissions, onChange }) {
         onChange={(value) => onChange({ paydayReminderTime: value })}
       />
       {hasSyncFailed && (
-        <Notice
-          tone="error"
-          message={t('settings.syncFailed')}
-          action={{ label: t('common.retry'), onPress: requestReminderSync }}
-        />
+        <Notice tone="error" message={t('settings.syncFailed')} onRetry={requestReminderSync} />
       )}
     </RowCard>
   );

@@ -19,7 +19,7 @@ function FailureNotice({ purchaseMutation, restoreMutation }) {
       <Notice
         tone="error"
         message={t('upgrade.notSaved')}
-        action={{ label: t('common.retry'), onPress: () => restoreMutation.mutate() }}
+        onRetry={() => restoreMutation.mutate()}
       />
     );
   if (status !== 'error') return null;
@@ -27,7 +27,7 @@ function FailureNotice({ purchaseMutation, restoreMutation }) {
     <Notice
       tone="error"
       message={t(isPurchase ? 'upgrade.purchaseFailed' : 'upgrade.restoreFailed')}
-      action={{ label: t('common.retry'), onPress: () => mutate() }}
+      onRetry={() => mutate()}
     />
   );
 }
@@ -37,13 +37,7 @@ function PurchaseButton({ purchaseMutation, disabled }) {
   const { data: product, isFetching, refetch } = useProduct();
   if (isFetching) return <AppButton variant="tonal" label={t('upgrade.loading')} isLoading />;
   if (product?.status !== 'ok') {
-    return (
-      <Notice
-        tone="primary"
-        message={t('upgrade.unavailable')}
-        action={{ label: t('common.retry'), onPress: () => refetch() }}
-      />
-    );
+    return <Notice tone="primary" message={t('upgrade.unavailable')} onRetry={() => refetch()} />;
   }
   const { isPending, mutate } = purchaseMutation;
   return (
