@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, SecondaryText } from '../../components/AppText';
-import { DatedRow } from '../../components/DatedRow';
+import { DatedShiftRow } from '../../components/DatedShiftRow';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Tag } from '../../components/Tag';
 import { ValueRow } from '../../components/ValueRow';
@@ -13,16 +12,10 @@ import { formatYen } from '../../formatters/yen';
 
 export function ShiftBreakdownRow({ pricedShift, showsMonth }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { shift, pay } = pricedShift;
 
   return (
-    <DatedRow
-      date={shift.date}
-      showsMonth={showsMonth}
-      accessibilityHint={t('shift.openHint')}
-      onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
-    >
+    <DatedShiftRow shift={shift} showsMonth={showsMonth}>
       <View style={layoutStyles.row}>
         <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>
           <AppText variant="titleSmall" style={layoutStyles.shrink}>
@@ -54,6 +47,6 @@ export function ShiftBreakdownRow({ pricedShift, showsMonth }) {
             {text}
           </SecondaryText>
         ))}
-    </DatedRow>
+    </DatedShiftRow>
   );
 }

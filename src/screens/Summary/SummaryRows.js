@@ -6,7 +6,7 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { ColorBarRow } from '../../components/ColorBarRow';
 import { DotLabel } from '../../components/ColorDot';
-import { DatedRow } from '../../components/DatedRow';
+import { DatedShiftRow } from '../../components/DatedShiftRow';
 import { layoutStyles } from '../../components/layoutStyles';
 import { ICON_SIZE, SPACING } from '../../constants/tokens';
 import { isOvernight } from '../../domain/shiftTime';
@@ -36,15 +36,9 @@ export const StatementRow = memo(function StatementRow({ statement, showsAmount 
 
 export const ShiftRow = memo(function ShiftRow({ pricedShift, showsMonth }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { shift, workplace, pay } = pricedShift;
   return (
-    <DatedRow
-      date={shift.date}
-      showsMonth={showsMonth}
-      accessibilityHint={t('shift.openHint')}
-      onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
-    >
+    <DatedShiftRow shift={shift} showsMonth={showsMonth}>
       <View style={layoutStyles.splitRow}>
         <View style={styles.times}>
           <AppText variant="titleSmall" style={layoutStyles.shrink}>
@@ -60,7 +54,7 @@ export const ShiftRow = memo(function ShiftRow({ pricedShift, showsMonth }) {
         color={workplace.color}
         label={joinDetails(workplace.name, formatDuration(pay.paidMin, t))}
       />
-    </DatedRow>
+    </DatedShiftRow>
   );
 });
 
