@@ -1,11 +1,18 @@
 import { groupBy, indexById } from './collections';
-import { DAYS_PER_WEEK, getMonthRange, getWeekday, listDates, offsetDate } from './date';
+import {
+  countDaysUntilWeekday,
+  DAYS_PER_WEEK,
+  getMonthRange,
+  getWeekday,
+  listDates,
+  offsetDate,
+} from './date';
 import { isOvernight } from './shiftTime';
 
 /** Returns the range of the whole weeks that cover `month`. */
 export function getMonthGridRange(month, firstDayOfWeek) {
   function getColumnIndex(date) {
-    return (getWeekday(date) - firstDayOfWeek + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+    return countDaysUntilWeekday(firstDayOfWeek, getWeekday(date));
   }
 
   const { startDate, endDate } = getMonthRange(month);

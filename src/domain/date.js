@@ -58,6 +58,11 @@ export function getWeekday(date) {
   return (toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
 }
 
+/** Returns the days from `startWeekday` to the next occurrence of `endWeekday`: 0 to 6. */
+export function countDaysUntilWeekday(startWeekday, endWeekday) {
+  return (endWeekday - startWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 export function offsetDate(date, dayCount) {
   return toDateString(addDays(toDateObject(date), dayCount));
 }
@@ -111,7 +116,7 @@ export function listDates({ startDate, endDate }) {
 }
 
 export function isEnterableDate(date) {
-  return date >= MIN_DATE && date <= MAX_DATE;
+  return isDateInRange(date, ALL_DATES);
 }
 
 export function getYearRange(year) {

@@ -1,4 +1,5 @@
 import {
+  countDaysUntilWeekday,
   DAYS_PER_WEEK,
   END_OF_MONTH,
   getClampedDate,
@@ -53,8 +54,8 @@ function getClosingPeriod(closings, date) {
 }
 
 function getWeeklyPeriod({ weekStartDay, weeklyPayDay }, date) {
-  const elapsedDays = (getWeekday(date) - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const paymentDelayDays = (weeklyPayDay - weekStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const elapsedDays = countDaysUntilWeekday(weekStartDay, getWeekday(date));
+  const paymentDelayDays = countDaysUntilWeekday(weekStartDay, weeklyPayDay);
   const startDate = offsetDate(date, -elapsedDays);
   return {
     startDate,
