@@ -590,11 +590,11 @@ export const en = {
     correctUpcoming: 'Correct the rate from {{date}}',
     correctMessage: 'Every shift under this rate is recalculated.',
     clearsOverrides: 'Shifts and templates with a wage of their own switch to the new wage.',
-    cancelLatest: 'Remove the {{date}} change',
-    cancelLatestMessage:
+    removeLatest: 'Remove the {{date}} change',
+    removeLatestMessage:
       '{{rate}} continues in its place. Other unsaved changes on this screen are discarded.',
     editConfirmTitle: 'Change this rate?',
-    cancelLatestConfirm: 'Remove change',
+    removeLatestConfirm: 'Remove change',
   },
   payslip: {
     title: 'Payslip',

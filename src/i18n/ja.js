@@ -592,10 +592,10 @@ export const ja = {
     correctUpcoming: '{{date}}からの設定を修正',
     correctMessage: 'この設定のシフトをすべて再計算します。',
     clearsOverrides: '個別に時給・日給を設定したシフトとテンプレートも、新しい金額になります。',
-    cancelLatest: '{{date}}からの変更を取り消す',
-    cancelLatestMessage: '{{rate}}が引き続き適用されます。この画面の未保存の変更は破棄されます。',
+    removeLatest: '{{date}}からの変更を取り消す',
+    removeLatestMessage: '{{rate}}が引き続き適用されます。この画面の未保存の変更は破棄されます。',
     editConfirmTitle: '給与設定を変更しますか？',
-    cancelLatestConfirm: '変更を取り消す',
+    removeLatestConfirm: '変更を取り消す',
   },
   payslip: {
     title: '給与明細',

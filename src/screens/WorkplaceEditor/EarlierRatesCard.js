@@ -11,13 +11,13 @@ import { joinDetails } from '../../formatters/text';
 import { formatRate } from '../../formatters/workplace';
 import { useToday } from '../../hooks/useClock';
 
-/** Cancelling the latest rate calls `onSave(workplace)`. */
+/** Removing the latest rate calls `onSave(workplace)`. */
 export function EarlierRatesCard({ workplace, onSave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const [isCancelling, setIsCancelling] = useState(false);
-  const cancelLabel = t('rate.cancelLatest', {
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const removalLabel = t('rate.removeLatest', {
     date: formatMonthDay(getLatestRateStartDate(workplace), t, today),
   });
 
@@ -37,17 +37,17 @@ export function EarlierRatesCard({ workplace, onSave }) {
   return (
     <RowCard title={t('rate.earlierRates')}>
       {rows.reverse()}
-      <ListRow icon="undo" title={cancelLabel} onPress={() => setIsCancelling(true)} />
-      {isCancelling && (
+      <ListRow icon="undo" title={removalLabel} onPress={() => setIsConfirmingRemoval(true)} />
+      {isConfirmingRemoval && (
         <RepricingDialog
-          title={cancelLabel}
-          message={t('rate.cancelLatestMessage', {
+          title={removalLabel}
+          message={t('rate.removeLatestMessage', {
             rate: formatRate(workplace.rateHistory.at(-1), t),
           })}
-          confirmLabel={t('rate.cancelLatestConfirm')}
+          confirmLabel={t('rate.removeLatestConfirm')}
           workplace={removeLatestRate(workplace)}
           onConfirm={onSave}
-          onClose={() => setIsCancelling(false)}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
     </RowCard>
